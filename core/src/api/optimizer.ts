@@ -17,11 +17,43 @@ const OptimizerRequest = type({
 });
 export type OptimizerRequest = typeof OptimizerRequest.infer;
 
+/** Both are of one position, or both coaches. */
+const SuggestedTrade = type({
+  /** Null where an empty place is filled. */
+  outId: 'string | null',
+  inId: 'string',
+  /** In expected points. A trade that pays for another has a negative gain. */
+  gain: 'number',
+  reason: 'string',
+});
+export type SuggestedTrade = typeof SuggestedTrade.infer;
+
 const OptimizerResult = type({
   resultLineup: Selection,
   expectedPoints: 'number',
+  round: 'number',
+  /** The base, in the roles that the objective would give it. */
+  baseExpectedPoints: 'number',
+  /** In credits, as is `projectedBudget`, the sum of the lineup's price estimates. */
+  creditsLeft: 'number',
+  projectedBudget: 'number',
+  /** The limit that applied. Filling an empty place is no change. */
+  maxChanges: 'number',
+  /** The largest gain first. The gains add up to `expectedPoints` less `baseExpectedPoints`. */
+  trades: SuggestedTrade.array(),
 });
 export type OptimizerResult = typeof OptimizerResult.infer;
+
+const OptimizerExtras = type({
+  /**
+   * The best result at each `maxChanges` from 1 to the plan's limit, whatever limit the request
+   * asks for. A limit with no valid lineup is left out, as is one above the size of the base.
+   */
+  byTrades: OptimizerResult.array(),
+  /** Up to three squads that come next after the request's own result, the best first. */
+  alternatives: OptimizerResult.array(),
+});
+export type OptimizerExtras = typeof OptimizerExtras.infer;
 
 export const optimizerRoutes = {
   runOptimizer: {
@@ -31,5 +63,13 @@ export const optimizerRoutes = {
     summary: 'The best lineup for the open round under an objective',
     input: OptimizerRequest,
     output: OptimizerResult,
+  },
+  optimizerExtras: {
+    method: 'POST',
+    path: '/optimizer/extras',
+    access: 'pro',
+    summary: 'For the same request: the best lineup at each number of trades, and the next best',
+    input: OptimizerRequest,
+    output: OptimizerExtras,
   },
 } as const satisfies RouteTable;
