@@ -3,7 +3,11 @@ import { type } from 'arktype';
 /** Every way in which the server says no, with its HTTP status. */
 export const refusalStatus = {
   'bad-input': 400,
+  'sign-in-failed': 400,
+  /** This session is over. Nothing else answers 401. */
   'signed-out': 401,
+  /** The server has no settings for Apple's or Google's part. */
+  'switched-off': 403,
   'upgrade-needed': 403,
   'draft-limit': 403,
   'not-found': 404,
@@ -12,7 +16,12 @@ export const refusalStatus = {
   'round-not-open': 409,
   'sample-league': 409,
   overtaken: 409,
+  'purchase-taken': 409,
+  'purchase-pending': 409,
+  /** A true receipt that gives nothing any more: expired, refunded or replaced. */
+  'purchase-ended': 410,
   'too-large': 413,
+  'invalid-receipt': 422,
   'invalid-lineup': 422,
   'over-budget': 422,
   'too-many-trades': 422,
