@@ -1,0 +1,60 @@
+import { mean, memoize, range } from 'es-toolkit';
+import type { Member } from './roster';
+
+/**
+ * A Korobov lattice. In scenario `n` the roster's `i`th player takes outcome number
+ * `n × multiplier^i mod size`, so each takes every outcome once and any few are evenly mixed.
+ */
+export interface Lattice {
+  size: number;
+  multiplier: number;
+}
+
+/** Enough to tell two courts apart, as both meet the same scenarios. */
+export const COARSE: Lattice = { size: 61, multiplier: 16 };
+/** For the figure that is shown. */
+export const FINE: Lattice = { size: 251, multiplier: 37 };
+
+/** Scores lean right: a huge game is likelier than an equally bad one. */
+const SKEWNESS = 0.5;
+
+/** Equally likely values of mean 0 and variance 1, in rising order. */
+const standardScores = memoize((count: number): number[] => {
+  const values = range(count).map((rank) => {
+    const share = (rank + 0.5) / count;
+    // Tukey's approximation of the normal quantile, then the Cornish-Fisher term for skewness.
+    const normal = 4.91 * (share ** 0.14 - (1 - share) ** 0.14);
+    return normal + (SKEWNESS / 6) * normal ** 2;
+  });
+  const center = mean(values);
+  const spread = Math.sqrt(mean(values.map((value) => (value - center) ** 2))) || 1;
+  return values.map((value) => (value - center) / spread);
+});
+
+/** Equally likely scores whose mean is exactly the player's expectation. Not playing scores 0. */
+export function outcomesOf({ pending, expected }: Member, count: number): number[] {
+  if (!pending) return [expected];
+  const games = Math.max(1, Math.round(pending.playProbability * count));
+  const ifPlays = (expected * count) / games;
+  const played = standardScores(games).map((score) => ifPlays + score * pending.stdDevIfPlays);
+  return new Array<number>(count - games).fill(0).concat(played);
+}
+
+/** Equally likely ways for the round to go, each a score for every member. Always the same ones. */
+export function scenariosOf(members: readonly Member[], { size, multiplier }: Lattice): number[][] {
+  const expectations = members.map(({ expected }) => expected);
+  const uncertain = members.filter(({ pending }) => pending);
+  if (uncertain.length === 0) return [expectations];
+  const scenarios = range(size).map(() => expectations.slice());
+  let stride = 1;
+  for (const member of uncertain) {
+    const outcomes = outcomesOf(member, size);
+    // Without a shift, the first scenario would be everyone's worst game at once.
+    const shift = Math.floor(size * 0.618 * member.index ** 2);
+    for (let n = 0; n < size; n++) {
+      scenarios[n]![member.index] = outcomes[(n * stride + shift) % size]!;
+    }
+    stride = (stride * multiplier) % size;
+  }
+  return scenarios;
+}

@@ -1,0 +1,121 @@
+import { maxBy, meanBy, memoize, uniqBy } from 'es-toolkit';
+import { createBreak, type Break, type Choice } from './break';
+import { benchOf, countChanges, exchange, isLegal, onCourt, type Court } from './court';
+import type { Roster } from './roster';
+import { COARSE, FINE, scenariosOf, type Lattice } from './scenarios';
+import { weighCourt, worthByDay, type Worth } from './worth';
+
+/** How many of a court's neighbours are played out, the most promising first. */
+const SHORTLIST = 6;
+/** A neighbour whose estimate is this many points behind is not worth playing out. */
+const HOPELESS = 1.5;
+/** Among courts of equal value the one with fewer changes wins. It is below any real difference. */
+const COST_OF_A_CHANGE = 1e-5;
+
+export interface Search {
+  worths: Worth[];
+  /** The best court that `current` may become before the next game day, if any is legal. */
+  bestCourt(current: Court): Court | undefined;
+  /** What the best moves of later breaks add to a court's expected points. */
+  laterGain(court: Court): number;
+}
+
+/** Equal for courts in which those who play before `day` have the same roles. */
+function signature({ starters, sixthMan, captain }: Court, day: number): number {
+  let key = 0;
+  for (let n = 0; n < starters.length; n++) {
+    if (starters[n]!.day < day) key += 2 ** starters[n]!.index;
+  }
+  key = key * 64 + (sixthMan && sixthMan.day < day ? sixthMan.index + 1 : 0);
+  return key * 64 + (captain && captain.day < day ? captain.index + 1 : 0);
+}
+
+const bySignature = <Value>(compute: (court: Court) => Value, day: number): typeof compute =>
+  memoize(compute, { getCacheKey: (court: Court) => signature(court, day) });
+
+/** Every court one exchange of roles away, legal or not. */
+function neighbours(roster: Roster, court: Court): Court[] {
+  const { starters, sixthMan, captain } = court;
+  const found = benchOf(roster, court).flatMap((reserve) =>
+    onCourt(court).map((player) => exchange(court, player, reserve)),
+  );
+  if (sixthMan) found.push(...starters.map((starter) => exchange(court, starter, sixthMan)));
+  const underEachCaptain = (one: Court): Court[] =>
+    one.starters.map((leader) => ({ ...one, captain: leader }));
+  return [
+    ...underEachCaptain(court),
+    ...found.flatMap((one) => (one.captain === captain ? one : underEachCaptain(one))),
+  ];
+}
+
+/**
+ * With one game day left, a break's answer is exact. With more, it is a first guess: that court and
+ * its neighbours are played out through the later breaks in many scenarios, and the best is kept
+ * until no neighbour beats it.
+ */
+export function createSearch(roster: Roster): Search {
+  const { members } = roster;
+  const worths = worthByDay(roster);
+  const [now, next, ...later] = worths.map((worth) =>
+    bySignature(createBreak(roster, worth), worth.day),
+  ) as [Break, ...Break[]];
+  const expectations = {
+    places: members.map(({ expected }) => expected),
+    armbands: members.map(({ expected, moved }) => (moved ? 0 : expected)),
+  };
+  const withoutMoves = (court: Court): number => weighCourt(roster, court, expectations);
+
+  function playOut(first: Choice, scores: number[]): number {
+    let choice = first;
+    // A legal court can always stay as it is, so each break has an answer.
+    for (let n = 0; n < later.length; n++) choice = later[n]!(choice.bestCourt(scores)!);
+    return choice.bestWorth(scores);
+  }
+
+  function withMoves(lattice: Lattice): (court: Court) => number {
+    if (!next) return withoutMoves;
+    const scenarios = scenariosOf(members, lattice);
+    return bySignature((court) => {
+      const first = next(court);
+      return meanBy(scenarios, (scores) => playOut(first, scores));
+    }, 1);
+  }
+  const roughly = withMoves(COARSE);
+  const closely = withMoves(FINE);
+
+  function shortlist(court: Court, rivals: Court[]): Court[] {
+    if (!next) return [];
+    const estimate = (one: Court): number => weighCourt(roster, one, worths[0]);
+    const floor = estimate(court) - HOPELESS;
+    const ranked = rivals
+      .map((rival) => ({ rival, worth: estimate(rival) }))
+      // A court that can still be had after the day's scores is no better for being taken now.
+      .filter(({ rival, worth }) => worth > floor && !isLegal(roster, court, rival, 1))
+      .sort((a, b) => b.worth - a.worth)
+      .map(({ rival }) => rival);
+    return uniqBy(ranked, (rival) => signature(rival, 1)).slice(0, SHORTLIST);
+  }
+
+  function bestCourt(current: Court): Court | undefined {
+    const guess = now(current).bestCourt(expectations.places);
+    if (!guess) return undefined;
+    const value = (court: Court): number =>
+      roughly(court) - COST_OF_A_CHANGE * countChanges(current, court);
+    for (let best = guess; ;) {
+      const rivals = [current, ...neighbours(roster, best)].filter((rival) =>
+        isLegal(roster, current, rival, 0),
+      );
+      const changes = countChanges(current, best);
+      const simpler = rivals.filter((rival) => countChanges(current, rival) < changes);
+      const winner = maxBy([...simpler, ...shortlist(best, rivals)], value);
+      if (!winner || value(winner) <= value(best) + COST_OF_A_CHANGE / 2) return best;
+      best = winner;
+    }
+  }
+
+  return {
+    worths,
+    bestCourt,
+    laterGain: (court) => Math.max(0, closely(court) - withoutMoves(court)),
+  };
+}
