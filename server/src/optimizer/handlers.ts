@@ -1,0 +1,113 @@
+import type { User } from '@fba/core/api/accounts';
+import type { Squad } from '@fba/core/api/lineups';
+import type { OptimizerRequest, optimizerRoutes } from '@fba/core/api/optimizer';
+import { Refused } from '@fba/core/api/refusals';
+import { byEntity } from '@fba/core/rules/outlook';
+import { openRound, projectionsPending } from '@fba/core/rules/rounds';
+import { membersOf } from '@fba/core/rules/squad';
+import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
+import { range, xor } from 'es-toolkit';
+import { savedLineups } from '../db/saved-lineups';
+import type { Handlers } from '../http/handlers';
+import type { Context } from '../services';
+import { createPool } from './pool';
+import { lineupsOf, pose } from './pose';
+import { resultOf, type Run } from './result';
+
+const ALTERNATIVES = 3;
+
+interface Optimizer {
+  handlers: Handlers<keyof typeof optimizerRoutes>;
+  /** Starts the worker threads ahead of the first run. */
+  warmUp(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const sameMembers = (a: Squad, b: Squad): boolean => xor(membersOf(a), membersOf(b)).length === 0;
+
+async function prepare(
+  { db, now, snapshot }: Context,
+  user: User,
+  request: OptimizerRequest,
+): Promise<Run & { baseLineupId: string | null }> {
+  const { almanac, league, forecast, once } = await snapshot();
+  if (league.sample) {
+    throw new Refused('sample-league', 'The Optimizer runs once the real season has loaded.');
+  }
+  const at = now();
+  const round = openRound(league.rounds, at);
+  if (!round) throw new Refused('round-not-open', 'The season’s last deadline has passed.');
+  const [forecasted, saved] = await Promise.all([
+    forecast(round.number),
+    savedLineups(db, user.id, league.season.id),
+  ]);
+  if (!forecasted) throw new Refused('projections-pending', projectionsPending(round.number));
+
+  const situation = {
+    standing: standingAt(almanac, fieldedTeams(almanac, saved, at), round.number),
+    projections: await once(`by entity ${round.number}`, () => byEntity(forecasted.projections)),
+    gameDays: round.gameDays,
+  };
+  const posed = pose(situation, user.tier, request);
+  const baseLineup =
+    saved.find((lineup) => lineup === posed.base) ??
+    saved.findLast((lineup) => sameMembers(lineup, posed.base));
+  const { players } = league;
+  return { ...situation, ...posed, request, players, baseLineupId: baseLineup?.id ?? null };
+}
+
+export function startOptimizer(context: Context): Optimizer {
+  const pool = createPool();
+
+  const handlers: Optimizer['handlers'] = {
+    async runOptimizer({ session: { user }, input }) {
+      const run = await prepare(context, user, input);
+      const { problem, baseLineupId } = run;
+      const { maxChanges } = problem;
+      const [solution] = await pool.run({ problem, variants: [{ maxChanges, count: 1 }] });
+      const result = resultOf(run, lineupsOf(solution!)[0], maxChanges);
+      await context.db
+        .insertInto('optimizerRuns')
+        .values({
+          userId: user.id,
+          baseLineupId,
+          objective: input.objective,
+          forceIn: input.forceIn,
+          forceOut: input.forceOut,
+          maxChanges,
+          resultLineup: JSON.stringify(result.resultLineup),
+          createdAt: new Date(context.now()),
+        })
+        .execute();
+      return result;
+    },
+
+    async optimizerExtras({ session: { user }, input }) {
+      const run = await prepare(context, user, input);
+      const { problem, planLimit, base } = run;
+      const { maxChanges } = problem;
+      const limits = range(1, Math.min(planLimit, membersOf(base).length) + 1);
+      // Among lineups that tie in every respect, a longer ranking may put another first.
+      const [own, ranking, ...stepped] = await pool.run({
+        problem,
+        variants: [
+          { maxChanges, count: 1 },
+          { maxChanges, count: ALTERNATIVES + 1 },
+          ...limits.map((limit) => ({ maxChanges: limit, count: 1 })),
+        ],
+      });
+      const [best] = lineupsOf(own!);
+      return {
+        byTrades: stepped.flatMap((solution, index) =>
+          'lineups' in solution ? resultOf(run, solution.lineups[0], limits[index]!) : [],
+        ),
+        alternatives: lineupsOf(ranking!)
+          .filter((lineup) => !sameMembers(lineup, best))
+          .slice(0, ALTERNATIVES)
+          .map((lineup) => resultOf(run, lineup, maxChanges)),
+      };
+    },
+  };
+
+  return { handlers, warmUp: async () => void pool.start(), close: pool.close };
+}

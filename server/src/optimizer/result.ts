@@ -1,0 +1,94 @@
+import type { Player } from '@fba/core/api/league';
+import type { Selection, Squad } from '@fba/core/api/lineups';
+import type { OptimizerRequest, OptimizerResult, SuggestedTrade } from '@fba/core/api/optimizer';
+import { creditsLeft } from '@fba/core/rules/lineup';
+import { toCredits } from '@fba/core/rules/money';
+import { expectedPoints, projectedBudget } from '@fba/core/rules/outlook';
+import { roundPoints } from '@fba/core/rules/scoring';
+import { EMPTY_SELECTION, membersOf, SLOTS } from '@fba/core/rules/squad';
+import { tradesBetween } from '@fba/core/rules/trades';
+import { orderBy } from 'es-toolkit';
+import { arrange } from './objectives';
+import { memberOf, type Posed, type Situation } from './pose';
+import { reasonFor, type Party } from './reasons';
+
+/** A request with all that is needed to explain its results. */
+export interface Run extends Posed, Situation {
+  request: OptimizerRequest;
+  players: readonly Player[];
+}
+
+interface Pair {
+  coming: Party;
+  leaving: Party | undefined;
+}
+
+function partyOf({ standing, projections, players, base }: Run, id: string): Party {
+  const projection = projections.get(id);
+  const sharesDay = (other: string): boolean =>
+    projections.get(other)?.gameDay === (projection?.gameDay ?? '');
+  return {
+    ...standing.market.get(id)!,
+    projection,
+    injury: players.find((player) => player.id === id),
+    held: membersOf(standing.previous ?? EMPTY_SELECTION).includes(id),
+    onHisDay: base.playerIds.filter(sharesDay).length,
+  };
+}
+
+/** Within a slot, the dearest who comes replaces the dearest who leaves. */
+function pairsOf(run: Run, squad: Squad): Pair[] {
+  const { ins, outs } = tradesBetween(run.base, squad);
+  const byPrice = (ids: string[]): Party[] =>
+    ids.map((id) => partyOf(run, id)).sort((a, b) => b.tenths - a.tenths || (a.id < b.id ? -1 : 1));
+  const [arrivals, departures] = [byPrice(ins), byPrice(outs)];
+  return SLOTS.flatMap((slot) => {
+    const leavers = departures.filter((party) => party.slot === slot);
+    return arrivals
+      .filter((party) => party.slot === slot)
+      .map((coming, index) => ({ coming, leaving: leavers[index] }));
+  });
+}
+
+function pointsOfSquad({ standing, projections, request }: Run, ids: string[]): number {
+  const members = ids.map((id) => memberOf(standing.market.get(id)!, projections.get(id)));
+  const selection = arrange(standing.rules, request.objective, members);
+  return expectedPoints(standing.rules, projections, selection);
+}
+
+const upgradeOf = ({ coming, leaving }: Pair): number =>
+  (coming.projection?.expectedPoints ?? 0) - (leaving?.projection?.expectedPoints ?? 0);
+
+/**
+ * A lineup as the manager reads it. Its trades are made one after another, the largest upgrade
+ * first, and each gains what it adds to the team once the roles are chosen anew.
+ */
+export function resultOf(run: Run, lineup: Selection, maxChanges: number): OptimizerResult {
+  const { standing, projections, request, base } = run;
+  let ids = membersOf(base);
+  const baseExpectedPoints = pointsOfSquad(run, ids);
+  let before = baseExpectedPoints;
+  const trades: SuggestedTrade[] = [];
+  for (const { coming, leaving } of orderBy(pairsOf(run, lineup), [upgradeOf], ['desc'])) {
+    ids = leaving ? ids.with(ids.indexOf(leaving.id), coming.id) : [...ids, coming.id];
+    const after = pointsOfSquad(run, ids);
+    trades.push({
+      outId: leaving?.id ?? null,
+      inId: coming.id,
+      gain: roundPoints(after - before),
+      reason: reasonFor(request, coming, leaving),
+    });
+    before = after;
+  }
+  return {
+    // Those who stay keep their places on the court.
+    resultLineup: { ...lineup, playerIds: ids.filter((id) => id !== lineup.coachId) },
+    expectedPoints: expectedPoints(standing.rules, projections, lineup),
+    round: standing.round,
+    baseExpectedPoints,
+    creditsLeft: toCredits(creditsLeft(standing, lineup)),
+    projectedBudget: toCredits(projectedBudget(standing.market, projections, lineup)),
+    maxChanges,
+    trades: orderBy(trades, ['gain'], ['desc']),
+  };
+}
