@@ -1,25 +1,47 @@
-import { refusalStatus, Refused, type Refusal } from '@fba/core/api/refusals';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import { refusalStatus, Refused } from '@fba/core/api/refusals';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { outage } from '../adapters/outage';
+import type { Monitor } from '../adapters/sentry';
+import { routeOf, withoutSecrets } from './logging';
 
-function refusalFor(error: FastifyError | Refused): Refusal | undefined {
-  if (error instanceof Refused) return { code: error.code, message: error.message };
-  if (error.statusCode === 413) return { code: 'too-large', message: 'The request is too large.' };
-  if (error.statusCode && error.statusCode < 500)
-    return { code: 'bad-input', message: error.message };
+export const BODY_LIMIT_KB = 64;
+
+/**
+ * The system's codes for a lost connection, then PostgreSQL's: connection trouble, a shutdown, no
+ * free connection, a database that takes none, and a standby that takes no writes.
+ */
+const OUTAGE_CODE =
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|080..|57P0.|53300|55000|25006)$/;
+/** pg's own errors have no code. */
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .+ not queryable)/;
+
+export const isDatabaseOutage = ({ code, message, syscall }: NodeJS.ErrnoException): boolean =>
+  syscall === 'connect' || OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message);
+
+function refusalFor(error: FastifyError | Refused): Refused | undefined {
+  if (error instanceof Refused) return error;
+  if (isDatabaseOutage(error)) return outage('Our database', error);
+  if (error.statusCode === 413) {
+    return new Refused('too-large', `A request may hold ${BODY_LIMIT_KB} kB at most.`);
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refused('bad-input', error.message.slice(0, 200));
+  }
   return undefined;
 }
 
-/** Every failure leaves as a refusal. An unexpected one is logged, and its details stay here. */
-export function answerErrors(app: FastifyInstance): void {
-  app.setNotFoundHandler(() => {
-    throw new Refused('not-found', 'There is no such route.');
-  });
-  app.setErrorHandler((error: FastifyError | Refused, request, reply) => {
+/** Every failure leaves as a refusal. An unexpected one is reported, and its details stay here. */
+export const errorHandler =
+  (monitor: Monitor | undefined) =>
+  (error: FastifyError | Refused, request: FastifyRequest, reply: FastifyReply): void => {
+    const route = routeOf(request);
     let refusal = refusalFor(error);
     if (!refusal) {
-      request.log.error({ err: error }, 'request failed');
-      refusal = { code: 'server-fault', message: 'Something went wrong on our side. Try again.' };
+      request.log.error({ err: error, route }, 'request failed');
+      monitor?.report(withoutSecrets(error), route);
+      refusal = new Refused('server-fault', 'Something went wrong on our side. Try again.');
     }
-    return reply.code(refusalStatus[refusal.code]).send(refusal);
-  });
-}
+    const { code, message, cause } = refusal;
+    if (cause) request.log.warn({ err: cause, route }, message);
+    reply.code(refusalStatus[code]).send({ code, message });
+  };

@@ -7,6 +7,7 @@ import { includesTier, TIER_NAMES } from '@fba/core/rules/plans';
 import { type, type Type } from 'arktype';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { JSON_TYPE, Prepared, serialize } from './prepared';
+import type { LimiterOf } from './rate-limits';
 
 export interface Session {
   id: string;
@@ -17,7 +18,12 @@ export interface Session {
 /** Refuses with `signed-out` unless the Authorization header names a live session. */
 export type Authenticate = (authorization: string | undefined) => Promise<Session>;
 
-export interface Call<Name extends RouteName> {
+export const bearerOf = (authorization: string | undefined): string =>
+  authorization?.replace(/^Bearer /i, '') ?? '';
+
+export const takesQuery = ({ method }: Route): boolean => method === 'GET' || method === 'DELETE';
+
+interface Call<Name extends RouteName> {
   params: ParamsOf<Name>;
   input: InputOf<Name>;
   session: Routes[Name]['access'] extends 'public' ? undefined : Session;
@@ -40,10 +46,10 @@ function parser(shape: Type | undefined): (value: unknown) => unknown {
   };
 }
 
-/** Serves the route table: sign-in and plan first, then the input, the handler and the output. */
+/** Serves the route table: sign-in, plan and rate first, then the input, the handler and the output. */
 export function serveRoutes(
   app: FastifyInstance,
-  authenticate: Authenticate,
+  { authenticate, limiterOf }: { authenticate: Authenticate; limiterOf: LimiterOf },
   handlers: Handlers,
 ): void {
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
@@ -53,7 +59,8 @@ export function serveRoutes(
     ) => Promise<unknown>;
     const parseParams = parser(route.params);
     const parseInput = parser(route.input);
-    const inQuery = method === 'GET' || method === 'DELETE';
+    const inQuery = takesQuery(route);
+    const limit = limiterOf(name);
 
     app.route({
       method,
@@ -66,6 +73,7 @@ export function serveRoutes(
             throw new Refused('upgrade-needed', `This needs the ${TIER_NAMES[access]} plan.`);
           }
         }
+        if (limit) await limit(request, reply, session?.user.id);
         const params = parseParams(request.params);
         const input = parseInput(inQuery ? request.query : request.body);
         const output = await handler({ params, input, session, request });
