@@ -31,8 +31,10 @@ export interface TeamRow {
 export interface CoachRow {
   id: string;
   name: string;
-  /** His latest club. His club in an earlier round is that of his price or stat line. */
+  /** His latest club. For his club in an earlier round, see `clubs.ts`. */
   teamId: string;
+  /** The round from which he is at that club, if he joined it after the season was first loaded. */
+  clubSince: number | null;
   leftAfterRound: number | null;
 }
 
@@ -47,7 +49,10 @@ export interface GameRow extends Omit<Game, 'tipOff'> {
 
 type Statistic = keyof BoxScore | 'minutes' | 'threesMade' | 'threesAttempted';
 
-/** A player in a game's squad. A null statistic is unknown, not zero. */
+/**
+ * A player in a game's squad. A null statistic is unknown, not zero. He can have two lines in a
+ * round: one for his club of the time, and one in the moved game of a club that he joined later.
+ */
 export interface StatLine extends Record<Statistic, number | null> {
   round: number;
   playerId: string;
@@ -57,6 +62,8 @@ export interface StatLine extends Record<Statistic, number | null> {
   played: boolean;
   starter: boolean | null;
   fantasyPoints: number;
+  /** The points came from a file, so they are never worked out from the statistics. */
+  pointsStated: boolean;
 }
 
 /**
@@ -84,6 +91,15 @@ export interface InjuryList {
   entries: { playerId: string; status: 'doubtful' | 'out'; note: string | null }[];
 }
 
+/** How the operator settled a name or a club code. */
+export interface AliasRow {
+  /** Folded, as `foldName` does it. */
+  alias: string;
+  /** The club that a row must name for the alias to hold; empty for any. */
+  teamId: string;
+  targetId: string;
+}
+
 /** Everything stored about one season. Each list mirrors the table of its name, in key order. */
 export interface SeasonData {
   rules: SeasonRules;
@@ -98,9 +114,24 @@ export interface SeasonData {
   scores: ScoreRow[];
   prices: PriceRow[];
   injuryLists: InjuryList[];
+  aliases: AliasRow[];
 }
 
 export type SeasonList = Exclude<keyof SeasonData, 'rules' | 'pricesAt' | 'injuriesAt'>;
+
+/** Each list's key within its season, with the lists that others refer to first. */
+export const LIST_KEYS: { [List in SeasonList]: (keyof SeasonData[List][number] & string)[] } = {
+  rounds: ['number'],
+  teams: ['id'],
+  coaches: ['id'],
+  players: ['id'],
+  games: ['id'],
+  statLines: ['round', 'playerId', 'teamId'],
+  scores: ['round', 'entityId'],
+  prices: ['round', 'entityId'],
+  injuryLists: ['round'],
+  aliases: ['alias', 'teamId'],
+};
 
 /** What the model says about one round, from what was known at its deadline. */
 export interface RoundForecast {

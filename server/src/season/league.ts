@@ -3,6 +3,7 @@ import { toCredits, toTenths } from '@fba/core/rules/money';
 import { roundId } from '@fba/core/rules/rounds';
 import { roundPoints } from '@fba/core/rules/scoring';
 import { mean } from 'es-toolkit';
+import { coachesInCharge } from './clubs';
 import type { CoachRow, GameRow, SeasonData } from './data';
 import { injuriesAt, roundState } from './round-state';
 
@@ -62,10 +63,13 @@ export function publishLeague(
   const games = new Map(season.games.map((game) => [game.id, game]));
   const injuries = new Map(injuriesAt(season, current).map((entry) => [entry.playerId, entry]));
   const lastPriced = Math.min(current, season.prices.at(-1)?.round ?? 1);
+  // A few early prices for a later round, such as a signing's, must not hide everyone else's move.
+  const lastProcessed = season.rounds.findLast((round) => round.processed)?.number ?? 1;
+  const movedSince = Math.min(lastPriced - 1, lastProcessed);
 
   const memberOf = (row: CoachRow, { prices }: MemberHistory): Omit<Coach, 'stats'> => {
     const price = prices.at(-1) ?? null;
-    const before = prices[lastPriced - 2] ?? price;
+    const before = prices[movedSince - 1] ?? price;
     const priceChange = toCredits(toTenths(price ?? 0) - toTenths(before ?? 0));
     const { id, name, teamId, leftAfterRound } = row;
     return { id, name, teamId, leftAfterRound, price, priceChange };
@@ -93,7 +97,8 @@ export function publishLeague(
     return [{ ...memberOf(row, past), stats: { ...formOf(past), ...record } }];
   });
 
-  const inCharge = coaches.filter((coach) => current <= (coach.leftAfterRound ?? Infinity));
+  const careers = new Map(history.members.map((member) => [member.id, member.clubs]));
+  const inCharge = coachesInCharge(season, careers, current);
   return {
     season: { ...rules, currentRound: current },
     rounds: season.rounds.map((round) => ({
@@ -107,7 +112,7 @@ export function publishLeague(
     teams: season.teams.map((team, index) => ({
       ...team,
       color: team.color ?? SPARE_COLORS[index % SPARE_COLORS.length] ?? SPARE_COLORS[0],
-      coachId: inCharge.find((coach) => coach.teamId === team.id)?.id ?? null,
+      coachId: inCharge.get(team.id) ?? null,
       ...recordOf(season.games.map((game) => [game, team.id])),
     })),
     coaches,

@@ -1,19 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/connection';
-import type { RoundForecast, SeasonData, SeasonList } from './data';
-
-/** Each list's key within its season, with the lists that others refer to first. */
-export const LIST_KEYS: { [List in SeasonList]: (keyof SeasonData[List][number] & string)[] } = {
-  rounds: ['number'],
-  teams: ['id'],
-  coaches: ['id'],
-  players: ['id'],
-  games: ['id'],
-  statLines: ['round', 'playerId'],
-  scores: ['round', 'entityId'],
-  prices: ['round', 'entityId'],
-  injuryLists: ['round'],
-};
+import { LIST_KEYS, type RoundForecast, type SeasonData, type SeasonList } from './data';
 
 /** The seasons that have rounds, oldest first: the last is the current one. */
 export async function seasonIds(db: Database): Promise<string[]> {

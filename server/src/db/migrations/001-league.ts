@@ -2,6 +2,9 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    -- Sorts by code point, as JavaScript does, whatever the database's locale.
+    create domain identifier as text collate "C";
+
     create table seasons (
       id text primary key,
       rules jsonb not null,
@@ -23,7 +26,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table teams (
       season_id text not null references seasons on delete cascade,
-      id text not null,
+      id identifier not null,
       name text not null,
       short_name text not null,
       color text,
@@ -32,9 +35,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table coaches (
       season_id text not null references seasons on delete cascade,
-      id text not null,
+      id identifier not null,
       name text not null,
-      team_id text not null,
+      team_id identifier not null,
+      club_since integer,
       left_after_round integer,
       primary key (season_id, id),
       foreign key (season_id, team_id) references teams
@@ -42,10 +46,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table players (
       season_id text not null references seasons on delete cascade,
-      id text not null,
+      id identifier not null,
       name text not null,
-      team_id text not null,
+      team_id identifier not null,
       position text check (position in ('guard', 'forward', 'center')),
+      club_since integer,
       left_after_round integer,
       primary key (season_id, id),
       foreign key (season_id, team_id) references teams
@@ -53,12 +58,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table games (
       season_id text not null references seasons on delete cascade,
-      id text not null,
+      id identifier not null,
       round integer not null,
       tip_off timestamptz not null,
       game_day text,
-      home_team_id text not null,
-      away_team_id text not null,
+      home_team_id identifier not null,
+      away_team_id identifier not null,
       home_score integer,
       away_score integer,
       overtimes integer not null,
@@ -71,9 +76,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table stat_lines (
       season_id text not null references seasons on delete cascade,
       round integer not null,
-      player_id text not null,
-      game_id text,
-      team_id text not null,
+      player_id identifier not null,
+      game_id identifier,
+      team_id identifier not null,
       played boolean not null,
       starter boolean,
       minutes double precision,
@@ -93,14 +98,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       fouls_committed integer,
       blocks_against integer,
       fantasy_points double precision not null,
-      primary key (season_id, round, player_id),
+      points_stated boolean not null,
+      primary key (season_id, round, player_id, team_id),
       foreign key (season_id, player_id) references players
     );
 
     create table scores (
       season_id text not null references seasons on delete cascade,
       round integer not null,
-      entity_id text not null,
+      entity_id identifier not null,
       points double precision not null,
       moved boolean not null,
       primary key (season_id, round, entity_id)
@@ -109,8 +115,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table prices (
       season_id text not null references seasons on delete cascade,
       round integer not null,
-      entity_id text not null,
-      team_id text not null,
+      entity_id identifier not null,
+      team_id identifier not null,
       tenths integer not null,
       primary key (season_id, round, entity_id)
     );
@@ -120,6 +126,22 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       round integer not null,
       entries jsonb not null,
       primary key (season_id, round)
+    );
+
+    create table aliases (
+      season_id text not null references seasons on delete cascade,
+      alias identifier not null,
+      team_id identifier not null,
+      target_id identifier not null,
+      primary key (season_id, alias, team_id)
+    );
+
+    create table import_runs (
+      id integer primary key generated always as identity,
+      started_at timestamptz not null,
+      files text[] not null,
+      outcome text not null check (outcome in ('unfinished', 'imported', 'unchanged', 'failed')),
+      report text
     );
 
     create table data_version (version integer not null);

@@ -1,5 +1,5 @@
 import type { SeasonRules } from '@fba/core/api/league';
-import type { JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { InjuryList, RoundForecast, SeasonData, SeasonList } from '../../season/data';
 
 type InSeason<Row> = Row & { seasonId: string };
@@ -22,6 +22,14 @@ export interface LeagueTables extends ListTables {
       [Part in keyof RoundForecast]: JSONColumnType<RoundForecast[Part]>;
     }
   >;
+  importRuns: {
+    id: Generated<number>;
+    startedAt: Date;
+    files: string[];
+    /** A run that is under way, or was killed, is `unfinished`. */
+    outcome: 'unfinished' | 'imported' | 'unchanged' | 'failed';
+    report: string | null;
+  };
   /** One row. Every import that changes anything raises it, which tells running servers. */
   dataVersion: { version: number };
 }

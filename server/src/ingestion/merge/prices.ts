@@ -1,0 +1,118 @@
+import { toTenths } from '@fba/core/rules/money';
+import { clubAt } from '../../season/clubs';
+import type { PriceRow } from '../../season/data';
+import { noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
+import { warn } from '../report';
+import { careerIn, comingRound, replaceRow, type Draft, type Member } from './draft';
+import { createMatcher, skip } from './matching';
+import { repeatGuard } from './repeats';
+import { marketRound } from './row-rounds';
+import { clubOfRow } from './transfers';
+
+function priceAt({ prices }: Draft, { id }: Member, round: number): PriceRow | undefined {
+  let latest: PriceRow | undefined;
+  for (const price of prices.get(id) ?? []) {
+    if (price.round <= round && price.round > (latest?.round ?? 0)) latest = price;
+  }
+  return latest;
+}
+
+export function setPrice(
+  draft: Draft,
+  member: Member,
+  round: number,
+  tenths: number,
+  club?: string,
+): void {
+  const stored = draft.prices.get(member.id)?.find((price) => price.round === round);
+  const current = draft.members.get(member.id) ?? member;
+  const teamId =
+    club ?? stored?.teamId ?? clubAt(careerIn(draft, current), round) ?? current.teamId;
+  replaceRow(draft.prices, member.id, stored, { round, entityId: member.id, teamId, tenths });
+}
+
+/** A row that tells how a price moved over a round. Its plain price is the one after that round. */
+export interface PriceMove {
+  entry: Entry;
+  member: Member;
+  round: number;
+}
+
+const tenthsOf = (credits: number | undefined): number | undefined =>
+  credits === undefined ? undefined : toTenths(credits);
+
+/**
+ * The official table shows the round's change beside the price of the day when it was saved. If most
+ * of its prices don't follow from ours, it was saved in a later round, and only its changes count.
+ */
+function wasSavedLater(draft: Draft, moves: PriceMove[]): boolean {
+  const off = moves.filter(({ entry: { price, priceChange }, member, round }) => {
+    if (price === undefined || priceChange === undefined) return false;
+    const before = priceAt(draft, member, round);
+    return before?.round === round && before.tenths + toTenths(priceChange) !== toTenths(price);
+  });
+  return off.length >= 10 && off.length * 2 > moves.length;
+}
+
+export function mergePriceMoves(draft: Draft, sheet: Sheet, moves: PriceMove[]): void {
+  const isLate = wasSavedLater(draft, moves);
+  let unanchored = 0;
+  for (const { entry, member, round } of moves.toSorted((a, b) => a.round - b.round)) {
+    const change = tenthsOf(entry.priceChange);
+    if (entry.oldPrice !== undefined) setPrice(draft, member, round, toTenths(entry.oldPrice));
+    const before = priceAt(draft, member, round);
+    const stepped =
+      before && change !== undefined ? Math.max(1, before.tenths + change) : undefined;
+    const listed = tenthsOf(entry.price);
+    const after = tenthsOf(entry.newPrice) ?? (isLate ? (stepped ?? listed) : (listed ?? stepped));
+    if (after === undefined) continue;
+    setPrice(draft, member, round + 1, after);
+    if (change !== undefined && after !== stepped && before?.round !== round)
+      setPrice(draft, member, round, Math.max(1, after - change));
+    if (!before && change !== undefined && listed !== undefined) unanchored += 1;
+  }
+  const place = placeOf(sheet, undefined, 'price');
+  if (isLate)
+    warn(
+      draft.report,
+      place,
+      'These prices are of a later day, so each change was added to the stored price instead.',
+    );
+  else if (unanchored * 2 > moves.length)
+    warn(
+      draft.report,
+      place,
+      'With no earlier prices to check them by, these were taken for the prices just after the round.',
+    );
+}
+
+/** A list of prices is the market before its round; one with changes tells of the round itself. */
+export function mergePrices(draft: Draft, sheet: Sheet): void {
+  const match = createMatcher(draft, sheet);
+  const isRepeat = repeatGuard(draft, sheet);
+  const { oldPrice, newPrice, priceChange, price } = sheet.headers;
+  const tellsMoves = Boolean(oldPrice ?? newPrice ?? (price ? undefined : priceChange));
+  const roundOf = marketRound(draft, sheet, tellsMoves ? undefined : comingRound(draft));
+  const moves: PriceMove[] = [];
+
+  for (const entry of sheet.entries) {
+    const round = roundOf(entry);
+    if (!round) continue;
+    const found = match(entry, round);
+    if ('cause' in found) {
+      skip(draft, found);
+      continue;
+    }
+    const { member } = found;
+    if (isRepeat(entry, `${member.name} (${member.id}) in round ${round}`, 'playerId', 'name'))
+      continue;
+    noteRound(sheet, round);
+    if (tellsMoves) moves.push({ entry, member, round });
+    else if (entry.price !== undefined) {
+      const club = clubOfRow(draft, found, round, () => placeOf(sheet, entry, 'teamId'));
+      setPrice(draft, member, round, toTenths(entry.price), club);
+    } else if (!entry.faulty)
+      skip(draft, { place: placeOf(sheet, entry, 'price'), cause: `${member.name} has no price.` });
+  }
+  mergePriceMoves(draft, sheet, moves);
+}

@@ -1,0 +1,30 @@
+import Papa from 'papaparse';
+import { findHeader, HEADER_SEARCH_ROWS } from './columns';
+import { checkSize, CutShort, LIMITS } from './limits';
+import { gridTable, type Table } from './table';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** The one that yields known headers. Counting separators is misled by titles and decimal commas. */
+function separatorOf(text: string): string | undefined {
+  const start = text.slice(0, 20_000);
+  const known = SEPARATORS.map(
+    (delimiter) =>
+      findHeader(Papa.parse<string[]>(start, { delimiter, skipEmptyLines: 'greedy' }).data).known,
+  );
+  return SEPARATORS[known.indexOf(Math.max(...known))];
+}
+
+export function csvTables(raw: string): Table[] {
+  const text = raw.replace(/\r+\n?/g, '\n');
+  const { data, errors, meta } = Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text),
+    newline: '\n',
+    preview: LIMITS.rows + HEADER_SEARCH_ROWS,
+  });
+  if (meta.truncated) checkSize('rows', data.length);
+  if (errors[0])
+    throw new CutShort(`A quotation mark in row ${(errors[0].row ?? 0) + 1} is not closed.`);
+  const table = gridTable(data);
+  return table ? [table] : [];
+}

@@ -1,0 +1,25 @@
+/** Each is far above real use: a whole season's box scores are 0.5 MB, 9,000 rows and 23 columns. */
+export const LIMITS = {
+  files: 2000,
+  fileMegabytes: 20,
+  batchMegabytes: 100,
+  unpackedMegabytes: 100,
+  rows: 200_000,
+  columns: 200,
+  jsonDepth: 8,
+  cellLength: 500,
+  rounds: 200,
+};
+
+export const MEGABYTE = 1_000_000;
+
+/** A file that can't be read at all. The message is for the operator. */
+export class Unreadable extends Error {}
+
+/** Unreadable in a way that a file which is still being written would be. */
+export class CutShort extends Unreadable {}
+
+export function checkSize(what: 'rows' | 'columns', count: number): void {
+  if (count > LIMITS[what])
+    throw new Unreadable(`It has more than ${LIMITS[what].toLocaleString('en')} ${what}.`);
+}

@@ -1,0 +1,158 @@
+import * as v from 'valibot';
+import { counted, fail, quote, warn, type FileSummary, type Place, type Report } from '../report';
+import { CELLS, type Values } from './cells';
+import { knownHeader, type Field } from './columns';
+import { kindOf, KINDS, type Kind } from './kinds';
+import { LIMITS } from './limits';
+import type { Source } from './sources';
+import type { Table } from './table';
+
+/** A `faulty` row has had its error. It is still matched, so that one run names every error. */
+export type Entry = Values & { row: number; faulty?: true };
+
+/** A table whose kind is known and whose cells are typed. */
+export interface Sheet {
+  source: Source;
+  part?: string;
+  kind: Kind;
+  /** As the file spells them. */
+  headers: Partial<Record<Field, string>>;
+  entries: Entry[];
+  /** The round of rows that name none. */
+  round?: number;
+  inSeasonFolder?: boolean;
+  summary: FileSummary;
+}
+
+export const placeOf = (sheet: Sheet, entry?: Entry, ...fields: Field[]): Place => ({
+  file: sheet.summary.file,
+  row: entry?.row,
+  column: fields.map((field) => sheet.headers[field]).find(Boolean) ?? fields[0],
+});
+
+const EMPTY = /^([-–—]*|#?n\/a|na|null|nan|none)$/i;
+
+/** Spaces and the wrappers that keep a spreadsheet from retyping a cell are no part of its value. */
+const tidy = (cell: string): string =>
+  /^[\w.]*$/.test(cell)
+    ? cell
+    : cell
+        .replace(/\p{Cf}/gu, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1')
+        .normalize();
+
+function columnsOf(header: string[]): Map<Field, number> {
+  const known = header.flatMap((name, index) => {
+    const match = knownHeader(name);
+    return match ? [{ ...match, index }] : [];
+  });
+  known.sort((a, b) => b.rank - a.rank || b.index - a.index);
+  return new Map(known.map(({ field, index }) => [field, index]));
+}
+
+/** Leaves out repeated headers, totals and comments, and refuses rows whose cells have slipped. */
+function dataRows(
+  { header, rows }: Table,
+  kind: Kind,
+  file: string,
+  report: Report,
+): Table['rows'] {
+  const width = header.findLastIndex((name) => name.trim() !== '') + 1;
+  const needsAll = kind === 'box scores' || kind === 'prices';
+  return rows.filter(({ row, cells }) => {
+    const first = cells.find((cell) => cell.trim() !== '')?.trim();
+    if (!first || cells.every((cell, index) => tidy(cell) === tidy(header[index] ?? '')))
+      return false;
+    if (/^((grand )?totals?:?$|# )/i.test(first))
+      return warn(report, { file, row }, `${quote(first)} is no data, and was skipped.`);
+    const spills = cells.slice(header.length).some((cell) => cell.trim() !== '');
+    if (!spills && (cells.length >= width || !needsAll)) return true;
+    const advice = spills
+      ? 'Put quotes around a value that holds the separator.'
+      : 'Was the file cut short?';
+    return fail(
+      report,
+      { file, row },
+      `It has ${counted(cells.length, 'cell')}, and the header has ${width}. ${advice}`,
+    );
+  });
+}
+
+function readColumn(sheet: Sheet, field: Field, column: string[], report: Report): void {
+  const schema = v.pipe(
+    v.string(),
+    v.maxLength(LIMITS.cellLength, `is longer than ${LIMITS.cellLength} characters`),
+    CELLS[field](column) as v.GenericSchema<string, unknown>,
+  );
+  // A column repeats few values, so each is parsed once.
+  const parsed = new Map<string, v.SafeParseResult<typeof schema> | null>();
+  sheet.entries.forEach((entry, index) => {
+    const cell = column[index] ?? '';
+    let result = parsed.get(cell);
+    if (result === undefined) {
+      const isEmpty = EMPTY.test(cell) && !/^[A-Z]{3}$/.test(cell);
+      result = isEmpty ? null : v.safeParse(schema, cell, { abortEarly: true });
+      parsed.set(cell, result);
+    }
+    if (result?.success) (entry as Record<Field, unknown>)[field] = result.output;
+    else if (result) {
+      entry.faulty = true;
+      fail(report, placeOf(sheet, entry, field), `${quote(cell)} ${result.issues[0].message}.`);
+    }
+  });
+}
+
+/** Undefined for a table of no known kind. `file` is what the report calls it. */
+export function readSheet(
+  table: Table,
+  source: Source,
+  file: string,
+  report: Report,
+): Sheet | undefined {
+  const header = table.header.map((name) => tidy(name).slice(0, 100));
+  const columns = columnsOf(header);
+  const name = `${source.name} ${table.part ?? ''}`;
+  const saysNobody = header.length === 0 && /injur/i.test(table.part ?? source.name);
+  const kind = saysNobody ? 'injuries' : kindOf([...columns.keys()], name);
+  if (!kind) return undefined;
+
+  const wanted: Field[] = ['season', ...KINDS[kind]];
+  const used = [...columns].filter(([field]) => wanted.includes(field));
+  const isUsed = (index: number): boolean => used.some(([, column]) => column === index);
+  const rows = dataRows(table, kind, file, report);
+  const sheet: Sheet = {
+    source,
+    part: table.part,
+    kind,
+    headers: Object.fromEntries(used.map(([field, index]) => [field, header[index]])),
+    entries: rows.map(({ row }) => ({ row })),
+    summary: {
+      file,
+      takenFor: kind,
+      rounds: [],
+      rows: rows.length,
+      used: header.filter((_, index) => isUsed(index)),
+      ignored: header.filter((title, index) => title !== '' && !isUsed(index)),
+    },
+  };
+  for (const [field, index] of used) {
+    const twin = header.findLastIndex(
+      (title) => knownHeader(title) === knownHeader(header[index] ?? ''),
+    );
+    if (rows.some(({ cells }) => cells[twin] !== cells[index]))
+      fail(report, placeOf(sheet, undefined, field), 'Two columns have this header. Remove one.');
+    readColumn(
+      sheet,
+      field,
+      rows.map(({ cells }) => tidy(cells[index] ?? '')),
+      report,
+    );
+  }
+  return sheet;
+}
+
+export function noteRound({ summary }: Sheet, round: number): void {
+  if (!summary.rounds.includes(round)) summary.rounds.push(round);
+}

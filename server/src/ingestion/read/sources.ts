@@ -1,0 +1,75 @@
+import { existsSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { basename, join, resolve } from 'node:path';
+import { fail, type Report } from '../report';
+import { LIMITS, MEGABYTE } from './limits';
+
+export interface Source {
+  path: string;
+  name: string;
+  /** What the report calls it: its name, with the folder that it was found in. */
+  label: string;
+  size: number;
+  modifiedAt: number;
+}
+
+export const SEASON_FILE = 'season.json';
+
+/** Leaves out hidden files and the lock files of office programs. */
+export const isVisible = (name: string): boolean => !/^[.~]/.test(name);
+
+export const isDataFile = (name: string): boolean =>
+  /\.(csv|tsv|json|jsonl|ndjson|xlsx|xls|ods)$/i.test(name);
+
+async function sourcesAt(path: string, label: string, report: Report): Promise<Source[]> {
+  try {
+    const stats = await stat(path);
+    if (stats.isFile())
+      return [{ path, name: basename(path), label, size: stats.size, modifiedAt: stats.mtimeMs }];
+    const sources: Source[] = [];
+    const names = (await readdir(path)).filter(isVisible).sort(byName);
+    for (const name of names) {
+      const isSeason = !names.includes(SEASON_FILE) && existsSync(join(path, name, SEASON_FILE));
+      if (isDataFile(name) || isSeason)
+        sources.push(...(await sourcesAt(join(path, name), join(label, name), report)));
+    }
+    return sources;
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    fail(
+      report,
+      { file: path },
+      code === 'ENOENT' ? 'There is no such file or folder.' : `It can't be opened (${code}).`,
+    );
+    return [];
+  }
+}
+
+/** Round 2 comes before round 10. */
+export const byName = new Intl.Collator('en', { numeric: true }).compare;
+
+/** The given files, and each given folder's data files and season folders. */
+export async function listSources(paths: string[], report: Report): Promise<Source[]> {
+  const sources = new Map<string, Source>();
+  for (const path of paths.map((one) => resolve(one))) {
+    const errors = report.errors.length;
+    const found = await sourcesAt(path, basename(path), report);
+    if (found.length === 0 && report.errors.length === errors)
+      fail(report, { file: path }, 'This folder has no CSV, JSON or xlsx file.');
+    for (const source of found) sources.set(source.path, source);
+  }
+  return [...sources.values()];
+}
+
+export function withinLimits(sources: Source[], report: Report): Source[] {
+  const { files, fileMegabytes, batchMegabytes } = LIMITS;
+  const fitting = sources.filter(
+    ({ size, label }) =>
+      size <= fileMegabytes * MEGABYTE ||
+      fail(report, { file: label }, `It is larger than ${fileMegabytes} MB.`),
+  );
+  const bytes = fitting.reduce((sum, { size }) => sum + size, 0);
+  if (fitting.length <= files && bytes <= batchMegabytes * MEGABYTE) return fitting;
+  fail(report, {}, `A batch holds at most ${files} files and ${batchMegabytes} MB. Split it.`);
+  return [];
+}
