@@ -38,6 +38,8 @@ export interface Report {
   warnings: Finding[];
   /** Findings past the most that a report keeps. */
   omitted: { errors: number; warnings: number };
+  /** Where the import folder's files went. */
+  movedTo?: string;
 }
 
 const MAX_FINDINGS = { errors: 1000, warnings: 100 };
@@ -136,10 +138,9 @@ function changeLines({ seasonId, counts, processed, rescored, forecast }: Season
   ];
 }
 
-export function verdictOf({ ok, dryRun, files, changes, errors, omitted }: Report): string {
+function verdictOf({ ok, dryRun, changes, errors, omitted }: Report): string {
   if (!ok)
     return `Failed with ${counted(errors.length + omitted.errors, 'error')}: nothing was imported.`;
-  if (files.length === 0) return 'No files to import.';
   if (changes.length === 0) return 'Nothing changed.';
   return dryRun ? 'Dry run: this is what would change. Nothing was stored.' : 'Imported.';
 }
@@ -150,7 +151,7 @@ export function formatReport(report: Report): string {
     findingLines(report, 'warnings'),
     findingLines(report, 'errors'),
     report.changes.flatMap(changeLines),
-    [verdictOf(report)],
+    [verdictOf(report), ...(report.movedTo ? [`The files are now in ${report.movedTo}.`] : [])],
   ];
   return sections
     .filter((lines) => lines.length > 0)
