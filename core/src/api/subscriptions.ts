@@ -26,6 +26,13 @@ export type ProductId = keyof typeof PRODUCTS;
 export const PRODUCT_IDS = Object.keys(PRODUCTS) as ProductId[];
 const ProductId = type.enumerated(...PRODUCT_IDS);
 
+export const knownProduct = (id: string | undefined): ProductId | undefined =>
+  PRODUCT_IDS.find((known) => known === id);
+
+/** An upgrade starts at once. Any other change of plan waits for the renewal. */
+export const isUpgrade = (from: ProductId, to: ProductId): boolean =>
+  PRODUCTS[from].tier === 'pro' && PRODUCTS[to].tier === 'ultra';
+
 const Store = type("'app-store' | 'google-play'");
 export type Store = typeof Store.infer;
 

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { PRODUCTS, type ProductId, type Receipt, type Store } from '@fba/core/api/subscriptions';
-import { includesTier } from '@fba/core/rules/plans';
+import { isUpgrade, PRODUCTS } from '@fba/core/api/subscriptions';
+import type { ProductId, Receipt, Store } from '@fba/core/api/subscriptions';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Courier } from './courier';
 import type { Change, Period, Storefront, Subscription } from './subscription';
@@ -103,7 +103,7 @@ export function createStores({ subscriptions, storefronts, courier, now, stamp }
       return [known, 'bought'];
     }
     const linked = { token: period.token, linkedToken: current.token, finished: false };
-    if (includesTier(PRODUCTS[current.productId].tier, PRODUCTS[productId].tier)) {
+    if (!isUpgrade(current.productId, productId)) {
       begin(known, { ...current, ...linked });
       return [known, 'downgraded'];
     }

@@ -1,8 +1,9 @@
 import { X509Certificate } from 'node:crypto';
+import { knownProduct } from '@fba/core/api/subscriptions';
 import { X509Certificate as Extensions } from '@peculiar/x509';
 import { compactVerify, decodeProtectedHeader } from 'jose';
 import * as v from 'valibot';
-import { invalidReceipt, knownProduct, type Purchase } from './purchase';
+import { invalidReceipt, type Purchase } from './purchase';
 
 /** Apple's root signs many certificates. Only those that sign for the App Store carry these. */
 const LEAF_MARK = '1.2.840.113635.100.6.11.1';

@@ -1,11 +1,12 @@
 import type { KeyObject } from 'node:crypto';
 import { Refused } from '@fba/core/api/refusals';
+import { knownProduct } from '@fba/core/api/subscriptions';
 import { addMinutes } from 'date-fns/addMinutes';
 import { maxBy } from 'es-toolkit';
 import { jwtVerify, SignJWT } from 'jose';
 import * as v from 'valibot';
 import { ask, publishedKeys } from './outage';
-import { invalidReceipt, knownProduct, type Purchase } from './purchase';
+import { invalidReceipt, type Purchase } from './purchase';
 
 const PARTY = 'Google Play';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

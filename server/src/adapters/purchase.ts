@@ -1,5 +1,5 @@
 import { Refused } from '@fba/core/api/refusals';
-import { PRODUCT_IDS, type ProductId, type Store } from '@fba/core/api/subscriptions';
+import type { ProductId, Store } from '@fba/core/api/subscriptions';
 
 /** What a store says of one purchase, in terms that both stores share. */
 export interface Purchase {
@@ -25,9 +25,6 @@ export interface Purchase {
   /** Google Play refunds a purchase that is not acknowledged within three days. */
   acknowledge?(): Promise<void>;
 }
-
-export const knownProduct = (id: string | undefined): ProductId | undefined =>
-  PRODUCT_IDS.find((known) => known === id);
 
 export const invalidReceipt = (): Refused =>
   new Refused('invalid-receipt', 'The store doesn’t confirm this as a purchase of this app.');

@@ -1,0 +1,106 @@
+import type {
+  Offering,
+  PurchaseOutcome,
+  PurchaseProvider,
+  StorePurchase,
+} from '@fba/app/src/platform/purchases';
+import { knownProduct } from '@fba/core/api/subscriptions';
+import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
+import { appStore, googlePlay, subscriptionsOnSale } from './store-rules';
+
+function failure({ code, message }: { code?: iap.ErrorCode; message: string }): PurchaseOutcome {
+  if (code === iap.ErrorCode.UserCancelled) return { status: 'cancelled' };
+  const waits = code === iap.ErrorCode.DeferredPayment || code === iap.ErrorCode.Pending;
+  return waits ? { status: 'pending' } : { status: 'refused', message };
+}
+
+/** The App Store or Google Play. `androidPackage` is the app's id in Google Play. */
+export function storePurchases(androidPackage: string): PurchaseProvider {
+  const rules = Platform.OS === 'ios' ? appStore : googlePlay;
+
+  let connection: Promise<unknown> | undefined;
+  const connect = (): Promise<unknown> =>
+    (connection ??= iap.initConnection().catch((error: unknown) => {
+      connection = undefined;
+      throw error;
+    }));
+
+  /** The product whose outcome `purchase` is waiting for. */
+  let buying: string | undefined;
+
+  const paidOf = (purchases: iap.Purchase[]): StorePurchase[] =>
+    purchases.flatMap((purchase) => {
+      const { purchaseState, purchaseToken: receipt } = purchase;
+      if (purchaseState !== 'purchased' || !receipt) return [];
+      const finish = async (): Promise<void> => iap.finishTransaction({ purchase });
+      return [{ store: rules.store, receipt, finish }];
+    });
+
+  function outcomeOf(purchases: iap.Purchase | iap.Purchase[] | null): PurchaseOutcome {
+    const [purchase] = paidOf([purchases ?? []].flat());
+    return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
+  }
+
+  return {
+    async getOfferings() {
+      await connect();
+      const offerings: Offering[] = [];
+      for (const product of await subscriptionsOnSale()) {
+        const productId = knownProduct(product.id);
+        const terms = await rules.terms(product);
+        if (productId && terms) offerings.push({ productId, ...terms });
+      }
+      return offerings;
+    },
+
+    async purchase(order) {
+      const listeners: { remove(): void }[] = [];
+      buying = order.productId;
+      const outcome = await new Promise<PurchaseOutcome>((settle) => {
+        listeners.push(
+          iap.purchaseErrorListener((error) => settle(failure(error))),
+          iap.purchaseUpdatedListener((purchase) => {
+            if (purchase.productId === order.productId) settle(outcomeOf(purchase));
+          }),
+        );
+        // A downgrade reaches neither listener as this product: the call returns the running plan.
+        connect()
+          .then(() => rules.request(order))
+          .then((request) => iap.requestPurchase({ type: 'subs', request }))
+          .then(outcomeOf, failure)
+          .then(settle);
+      });
+      buying = undefined;
+      for (const listener of listeners) listener.remove();
+      return outcome;
+    },
+
+    async restore() {
+      await connect();
+      await iap.restorePurchases();
+      return paidOf(await iap.getAvailablePurchases());
+    },
+
+    async undelivered() {
+      await connect();
+      return paidOf(await rules.unfinished());
+    },
+
+    onPurchase(listener) {
+      const subscription = iap.purchaseUpdatedListener((purchase) => {
+        if (purchase.productId !== buying) for (const paid of paidOf([purchase])) listener(paid);
+      });
+      return () => subscription.remove();
+    },
+
+    async manage() {
+      await connect();
+      const [running] = await iap.getAvailablePurchases();
+      await iap.deepLinkToSubscriptions({
+        packageNameAndroid: androidPackage,
+        skuAndroid: running?.productId,
+      });
+    },
+  };
+}
