@@ -2,21 +2,10 @@ import { refusalStatus, Refused } from '@fba/core/api/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { outage } from '../adapters/outage';
 import type { Monitor } from '../adapters/sentry';
+import { isDatabaseOutage } from '../db/outage';
 import { routeOf, withoutSecrets } from './logging';
 
 export const BODY_LIMIT_KB = 64;
-
-/**
- * The system's codes for a lost connection, then PostgreSQL's: connection trouble, a shutdown, no
- * free connection, a database that takes none, and a standby that takes no writes.
- */
-const OUTAGE_CODE =
-  /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|080..|57P0.|53300|55000|25006)$/;
-/** pg's own errors have no code. */
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .+ not queryable)/;
-
-export const isDatabaseOutage = ({ code, message, syscall }: NodeJS.ErrnoException): boolean =>
-  syscall === 'connect' || OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message);
 
 function refusalFor(error: FastifyError | Refused): Refused | undefined {
   if (error instanceof Refused) return error;

@@ -1,0 +1,61 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { cleanUp } from './clean-up';
+import { migrate } from './db/migrate';
+import { exitWith } from './exit';
+import { withoutSecrets } from './http/logging';
+import { releaseServices } from './release';
+import { buildServer } from './server';
+import { readSettings, ServerSettings } from './settings';
+
+const OPTIONAL_PARTS = [
+  ['apple', 'Sign in with Apple'],
+  ['appStore', 'App Store billing'],
+  ['googlePlay', 'Google Play billing'],
+  ['monitor', 'Sentry'],
+] as const;
+
+/** Longer than the Optimizer may take. */
+const SHUTDOWN_MS = 15_000;
+
+async function serve(): Promise<void> {
+  const settings = readSettings(ServerSettings, process.env);
+  const services = releaseServices(settings);
+  const { db, now, monitor } = services;
+  await migrate(db);
+  const app = await buildServer(services);
+  for (const [part, name] of OPTIONAL_PARTS) {
+    if (!services[part]) app.log.warn(`${name} is off, since it has no settings`);
+  }
+
+  process.on('uncaughtException', async (error) => {
+    app.log.fatal({ err: error }, 'crashed');
+    monitor?.report(withoutSecrets(error), 'none');
+    await monitor?.close();
+    process.exit(1);
+  });
+  // The listeners stay, since npm passes on a Ctrl-C that the terminal has already sent.
+  const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  const tidy = (): Promise<void> =>
+    cleanUp(db, now()).then(
+      (deleted) => app.log.info({ deleted }, 'cleaned up'),
+      (err: unknown) => app.log.warn({ err }, 'clean-up failed'),
+    );
+  let tidying = tidy();
+  const hourly = setInterval(() => (tidying = tidy()), millisecondsInHour);
+
+  app.log.info({ signal: await stopped }, 'stopping');
+  clearInterval(hourly);
+  setTimeout(() => {
+    app.log.error('stopped with requests unanswered');
+    process.exit(1);
+  }, SHUTDOWN_MS).unref();
+  // A kept-alive connection whose request was under way would otherwise hold the server open.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
+  await Promise.all([app.close(), tidying]);
+  await Promise.all([db.destroy(), monitor?.close()]);
+  app.log.info('stopped');
+}
+
+serve().catch(exitWith);
