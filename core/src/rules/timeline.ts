@@ -76,3 +76,7 @@ export function standingAt(
 ): Standing {
   return standingAfter(almanac, teams.filter((team) => team.round.number < round).at(-1), round);
 }
+
+/** In tenths: the team's credits left, plus its prices once its round has moved them. */
+export const budgetAfter = (almanac: Almanac, team: FieldedTeam): number =>
+  standingAfter(almanac, team, team.round.number + 1).budget;

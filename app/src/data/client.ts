@@ -1,0 +1,75 @@
+import { RefusalBody, refusalStatus, Refused, type RefusalCode } from '@fba/core/api/refusals';
+import { SERVER_TIME_HEADER, type Route } from '@fba/core/api/route';
+import { routes } from '@fba/core/api/routes';
+import type { OutputOf, ParamsOf, RequestOf, RouteName } from '@fba/core/api/routes';
+
+const TIMEOUT_MS = 10_000;
+
+/** No answer came from our server: no network, a time-out, or something else in its place. */
+export class Unreachable extends Error {
+  constructor() {
+    super('You’re offline, or the server can’t be reached. Check your connection and try again.');
+  }
+}
+
+export interface CallOptions<Name extends RouteName> {
+  params?: ParamsOf<Name>;
+  input?: RequestOf<Name>;
+  idempotencyKey?: string;
+  token?: string | null;
+}
+
+/** Rejects with `Refused` or `Unreachable`. */
+export type Call = <Name extends RouteName>(
+  name: Name,
+  options?: CallOptions<Name>,
+) => Promise<OutputOf<Name>>;
+
+interface ClientOptions {
+  apiUrl: string;
+  /** Told of every answer, with the server's time, and with null of every failure to get one. */
+  onContact: (serverTime: number | null) => void;
+}
+
+export function createClient({ apiUrl, onContact }: ClientOptions): Call {
+  return async (name, { params, input, idempotencyKey, token } = {}) => {
+    const { method, path, access, output }: Route = routes[name];
+    const inQuery = method === 'GET' || method === 'DELETE';
+    const parts = (params ?? {}) as Record<string, string>;
+    const url =
+      apiUrl +
+      path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(parts[key] ?? '')) +
+      (inQuery && input ? `?${new URLSearchParams(input as Record<string, string>)}` : '');
+    const body = inQuery || input === undefined ? undefined : JSON.stringify(input);
+    const headers = {
+      ...(token && access !== 'public' && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+      ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+    };
+
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), TIMEOUT_MS);
+    const answer = await fetch(url, { method, headers, body, signal: patience.signal })
+      .then(async (response) => ({ response, json: (await response.json()) as unknown }))
+      .catch(() => undefined)
+      .finally(() => clearTimeout(timer));
+
+    // A hotspot's login page or a proxy's error lacks the time header, and must not pass for our word.
+    const serverTime = Number(answer?.response.headers.get(SERVER_TIME_HEADER)) || null;
+    onContact(serverTime);
+    if (!answer || serverTime === null) throw new Unreachable();
+    if (answer.response.ok) return output.assert(answer.json) as never;
+    const { code, message } = RefusalBody.assert(answer.json);
+    throw new Refused(code as RefusalCode, message);
+  };
+}
+
+export const isRefusal = (error: unknown, code: RefusalCode): error is Refused =>
+  error instanceof Refused && error.code === code;
+
+/** The server's last word on a request, as opposed to a reason to try again. */
+export function isFinal(error: unknown): error is Refused {
+  if (!(error instanceof Refused)) return false;
+  const status: number = refusalStatus[error.code];
+  return !(status === 401 || status === 429 || status >= 500);
+}

@@ -1,0 +1,132 @@
+import { selectionOn } from '@fba/core/rules/board';
+import { readOnlyNotice } from '@fba/core/rules/edits';
+import { brokenTradeLimit } from '@fba/core/rules/lineup';
+import type { ReactElement } from 'react';
+import { useProjections } from '../../data/forecasts';
+import { useSeason } from '../../data/season';
+import { useNavigator } from '../../navigation/routes';
+import { Concerns } from '../../parts/concerns';
+import { Court } from '../../parts/court/court';
+import { planningFigures } from '../../parts/court/planning-figures';
+import { useOpenInCreator, usePlan, type Plan } from '../../parts/plan';
+import { Countdown } from '../../parts/rounds';
+import { useSaving } from '../../parts/saving';
+import { Screen } from '../../parts/screen';
+import { Button } from '../../ui/button';
+import { CalendarClock, Lock, Pencil, Plus } from '../../ui/icons';
+import { Row } from '../../ui/layout';
+import { openMenu } from '../../ui/sheet';
+import { Empty, Notice } from '../../ui/states';
+import { tell, tellFailure } from '../../ui/toasts';
+import { BudgetBar } from './budget-bar';
+import { Editor, problemsWith } from './editor';
+import { Problems } from './problems';
+
+function Actions({ plan, locked }: { plan: Plan; locked: boolean }): ReactElement {
+  const navigator = useNavigator();
+  const { addDraft, submit } = useSaving();
+  const { round, draft, standing } = plan;
+  const selection = selectionOn(plan.board);
+  const problems = problemsWith(plan, false);
+  const trades = brokenTradeLimit(standing, selection);
+
+  const save = (): void => {
+    if (problems[0]) return tellFailure(problems[0]);
+    const saveNew = (): void => void addDraft(round, selection);
+    if (!draft) return saveNew();
+    const update = async (): Promise<void> => {
+      if (await submit({ save: { ...draft, ...selection } })) tell(`Updated “${draft.name}”`);
+    };
+    openMenu('Save as draft', [
+      { label: `Update “${draft.name}”`, icon: Pencil, onPress: update },
+      { label: 'Save as a new draft', icon: Plus, onPress: saveNew },
+    ]);
+  };
+
+  return (
+    <>
+      <Problems problems={problems} />
+      {trades && <Notice tone="caution">{trades.message}</Notice>}
+      <Row>
+        <Button label="Reset" onPress={plan.reset} />
+        <Button grow label="Save as draft" onPress={save} />
+        <Button
+          grow
+          kind="primary"
+          label="Run Optimizer"
+          icon={locked ? Lock : undefined}
+          spoken={locked ? 'Run Optimizer, locked' : undefined}
+          onPress={() => navigator.navigate('Optimizer')}
+        />
+      </Row>
+    </>
+  );
+}
+
+function ReadOnlyActions({ plan }: { plan: Plan }): ReactElement {
+  const { open } = useSeason();
+  const openInCreator = useOpenInCreator();
+  return (
+    <>
+      <Notice tone="caution" icon={Lock}>
+        {readOnlyNotice(plan.round)}
+      </Notice>
+      {open && (
+        <Row>
+          <Button
+            grow
+            label={`Copy to round ${open.number}`}
+            onPress={() => openInCreator(open, selectionOn(plan.board))}
+          />
+          <Button grow kind="primary" label={`Plan round ${open.number}`} onPress={plan.reset} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function CreatorScreen(): ReactElement {
+  const season = useSeason();
+  const plan = usePlan();
+  const projections = useProjections(plan?.round.number);
+  if (!plan) {
+    return (
+      <Screen tab title="Creator">
+        <Empty
+          icon={CalendarClock}
+          title="No round is open"
+          message="You can plan trades as soon as the next round’s fixtures are in."
+        />
+      </Screen>
+    );
+  }
+
+  const { round, board, standing } = plan;
+  const readOnly = season.hasStarted(round);
+  return (
+    <Screen
+      tab
+      title="Creator"
+      subtitle={plan.draft?.name}
+      aside={<Countdown round={round} />}
+      footer={
+        readOnly ? (
+          <ReadOnlyActions plan={plan} />
+        ) : (
+          <Actions plan={plan} locked={projections.status === 'locked'} />
+        )
+      }
+    >
+      <BudgetBar work={plan} projections={projections} />
+      {readOnly ? (
+        <Court board={board} round={round} figures={planningFigures(standing, projections.data)} />
+      ) : (
+        <Editor work={plan} projections={projections.data} />
+      )}
+      <Concerns round={round} team={selectionOn(board)} />
+      {projections.status === 'pending' && (
+        <Notice icon={CalendarClock}>{`${projections.message}.`}</Notice>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { formationOf, selectionOn, withFormation, type Board } from '@fba/core/rules/board';
+import { brokenRules, counted, type BrokenRule } from '@fba/core/rules/lineup';
+import type { Projections } from '@fba/core/rules/outlook';
+import type { ReactElement } from 'react';
+import { useNavigator } from '../../navigation/routes';
+import { Court } from '../../parts/court/court';
+import { planningFigures } from '../../parts/court/planning-figures';
+import type { Work } from '../../parts/plan';
+import { Segmented } from '../../ui/choices';
+import { thud } from '../../ui/haptics';
+import { Text } from '../../ui/text';
+import { tellFailure } from '../../ui/toasts';
+
+export function makeCaptain({ board, setBoard }: Work, index: number): void {
+  const place = board.places[index];
+  if (!place?.id) return;
+  if (place.role !== 'starter') {
+    return tellFailure({
+      message:
+        place.role === 'coach' ? 'The captain must be a player.' : 'The captain must be a starter.',
+    });
+  }
+  thud();
+  setBoard({ ...board, captainId: place.id });
+}
+
+export const emptyPlaces = ({ places }: Board): number =>
+  places.filter(({ id }) => id === null).length;
+
+/** What stands between a court and saving it. Empty places are one thing to do, not many broken rules. */
+export function problemsWith({ standing, board }: Work, recording: boolean): BrokenRule[] {
+  const broken = brokenRules(standing, selectionOn(board), { recording });
+  const empty = emptyPlaces(board);
+  if (empty === 0) return broken;
+  const rest = broken.filter(
+    ({ code }) => code !== 'slots' && code !== 'roles' && code !== 'captain',
+  );
+  return [
+    ...rest,
+    { code: 'slots', message: `Fill ${counted(empty, 'empty slot')} to complete the team.` },
+  ];
+}
+
+interface Props {
+  work: Work;
+  projections?: Projections;
+  recording?: boolean;
+}
+
+/** The court that can be changed: tap a place to fill it, hold a player to make him captain. */
+export function Editor({ work, projections, recording }: Props): ReactElement {
+  const navigator = useNavigator();
+  const { board, round, standing, setBoard } = work;
+  const formations = standing.rules.bench?.formations;
+  return (
+    <>
+      <Court
+        board={board}
+        round={round}
+        figures={planningFigures(standing, projections)}
+        onPress={(place) =>
+          navigator.navigate('Picker', { place, ...(recording && { recording: round.id }) })
+        }
+        onLongPress={(place) => makeCaptain(work, place)}
+      />
+      {formations && (
+        <Segmented
+          label="Formation"
+          options={Object.fromEntries(formations.map((name) => [name, name]))}
+          value={formationOf(board)}
+          onChange={(formation) => setBoard(withFormation(board, formation))}
+        />
+      )}
+      <Text kind="note" center>
+        Tap a slot to change it. Hold a player to make him captain.
+      </Text>
+    </>
+  );
+}

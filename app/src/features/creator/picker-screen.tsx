@@ -1,0 +1,119 @@
+import type { Market } from '@fba/core/rules/almanac';
+import { nextEmptyPlace, selectionOn, withMember } from '@fba/core/rules/board';
+import { brokenRules, creditsLeft } from '@fba/core/rules/lineup';
+import { formatTenths, toCredits, toTenths } from '@fba/core/rules/money';
+import { membersOf, type Slot } from '@fba/core/rules/squad';
+import { useState, type ReactElement } from 'react';
+import { useProjections } from '../../data/forecasts';
+import { useSeason, type Member, type Season } from '../../data/season';
+import { goBack, type ScreenProps } from '../../navigation/routes';
+import { MemberList } from '../../parts/market/member-list';
+import { Missing } from '../../parts/missing';
+import { usePlan } from '../../parts/plan';
+import { Screen } from '../../parts/screen';
+import { dotted, ROLE_NAMES } from '../../parts/words';
+import { Chip } from '../../ui/choices';
+import { Pill } from '../../ui/figures';
+import { figure } from '../../ui/format';
+import { tellFailure } from '../../ui/toasts';
+import { emptyPlaces } from './editor';
+import { PlaceActions } from './place-actions';
+import { useRecording } from './recording';
+
+/** Those who could fill a slot, with the price and club that they had in the market's round. */
+function onOffer(season: Season, market: Market, slot: Slot, recording: boolean): Member[] {
+  return [...market.values()].flatMap(({ id, teamId, tenths, ...listing }) => {
+    const member = season.member(id);
+    return member && listing.slot === slot && (listing.buyable || recording)
+      ? { ...member, teamId, price: toCredits(tenths) }
+      : [];
+  });
+}
+
+export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): ReactElement {
+  const season = useSeason();
+  const plan = usePlan();
+  const record = useRecording(route.params.recording);
+  const recording = route.params.recording !== undefined;
+  const work = recording ? record : plan;
+  const projections = useProjections(recording ? undefined : plan?.round.number).data;
+  const [index, setIndex] = useState(route.params.place);
+  const [search, setSearch] = useState('');
+  // A team that was really fielded may be worth more than the budget that the app knows of.
+  const [affordableOnly, setAffordableOnly] = useState(!recording);
+  const place = work?.board.places[index];
+  if (!work || !place) return <Missing what="slot" />;
+
+  const { board, standing } = work;
+  const others = selectionOn(withMember(board, index, null));
+  const funds = record?.bank === undefined ? creditsLeft(standing, others) : Infinity;
+  const taken = membersOf(selectionOn(board));
+  const offered = onOffer(season, standing.market, place.slot, recording);
+  // Someone who is searched for by name shows, with his shortfall, even if he costs too much.
+  const ceiling = affordableOnly && search === '' ? funds : Infinity;
+  const members = offered.filter(
+    ({ id, price }) => !taken.includes(id) && toTenths(price ?? 0) <= ceiling,
+  );
+  const noteOf = recording
+    ? (member: Member) =>
+        dotted(season.team(member.teamId)?.shortName, `${figure(member.price)} cr`)
+    : undefined;
+  const holder = offered.find(({ id }) => id === place.id);
+
+  const shortfallOf = (id: string): string | undefined => {
+    const short = (standing.market.get(id)?.tenths ?? 0) - funds;
+    return short > 0 ? `${formatTenths(short)} credits short` : undefined;
+  };
+
+  const pick = (id: string): void => {
+    const next = withMember(board, index, id);
+    const overClubLimit = (team: typeof others): { message: string }[] =>
+      brokenRules(standing, team, { recording }).filter(({ code }) => code === 'club');
+    const broken = overClubLimit({ ...others, playerIds: [...others.playerIds, id] });
+    const refusal = broken.length > overClubLimit(others).length && broken.at(-1);
+    if (refusal) return tellFailure(refusal);
+    work.setBoard(next);
+    const following = nextEmptyPlace(next, index);
+    if (following === undefined) return goBack(navigation);
+    setIndex(following);
+    setSearch('');
+  };
+
+  const empty = emptyPlaces(board);
+  return (
+    <Screen
+      fixed
+      title={`Pick a ${place.slot}`}
+      subtitle={
+        dotted(
+          season.rules.bench && place.role !== 'coach' && ROLE_NAMES[place.role],
+          funds < Infinity && `${figure(toCredits(funds))} credits to spend`,
+        ) || undefined
+      }
+      aside={empty > 1 && <Pill label={`${empty} to go`} />}
+    >
+      {search === '' && (
+        <PlaceActions work={work} index={index} note={holder && noteOf?.(holder)} />
+      )}
+      <MemberList
+        members={members}
+        projections={projections}
+        offered={['injury', 'maxPrice', 'teamId']}
+        search={search}
+        onSearch={setSearch}
+        onPick={pick}
+        noteOf={noteOf}
+        obstacleOf={shortfallOf}
+        chips={
+          funds < Infinity && (
+            <Chip
+              label="Affordable"
+              on={affordableOnly}
+              onPress={() => setAffordableOnly(!affordableOnly)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

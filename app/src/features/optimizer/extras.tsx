@@ -1,0 +1,130 @@
+import type { OptimizerResult } from '@fba/core/api/optimizer';
+import { planGameDays } from '@fba/core/game-day/plan';
+import type { Market } from '@fba/core/rules/almanac';
+import { counted } from '@fba/core/rules/lineup';
+import type { Projections } from '@fba/core/rules/outlook';
+import { tradesBetween } from '@fba/core/rules/trades';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSeason } from '../../data/season';
+import { shortNameOf } from '../../parts/words';
+import { figure, signed } from '../../ui/format';
+import { Card, Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touch } from '../../ui/touch';
+import { gainOf } from './result';
+
+const TALLEST = 64;
+
+const useStyles = themedStyles((theme) => ({
+  bars: { alignItems: 'flex-end', columnGap: 6 },
+  step: { flexGrow: 1, flexBasis: 0, maxWidth: '50%', gap: space.xs },
+  bar: { borderRadius: radius.sm, backgroundColor: theme.line },
+  chosenBar: { backgroundColor: theme.fill.accent },
+  option: { padding: space.sm, borderRadius: radius.md, borderWidth: 1, borderColor: theme.line },
+  chosen: { borderColor: theme.accent },
+}));
+
+interface LadderProps {
+  steps: OptimizerResult[];
+  chosen: number;
+  onChoose: (maxChanges: number) => void;
+}
+
+export function TradeLadder({ steps, chosen, onChoose }: LadderProps): ReactElement | null {
+  const styles = useStyles();
+  if (steps.length < 2) return null;
+  const most = Math.max(1, ...steps.map(gainOf));
+  return (
+    <Card title="What each trade is worth">
+      <Row wrap role="radiogroup" aria-label="Number of trades" style={styles.bars}>
+        {steps.map((step) => (
+          <Touch
+            key={step.maxChanges}
+            role="radio"
+            aria-checked={step.maxChanges === chosen}
+            onPress={() => onChoose(step.maxChanges)}
+            style={styles.step}
+          >
+            <Text kind="label" numeric center maxFontSizeMultiplier={1.1}>
+              {signed(gainOf(step))}
+            </Text>
+            <View
+              style={[
+                styles.bar,
+                step.maxChanges === chosen && styles.chosenBar,
+                { height: Math.max(4, (TALLEST * gainOf(step)) / most) },
+              ]}
+            />
+            <Text kind="tiny" tone="quiet" center>
+              {steps.length > 5 ? step.maxChanges : counted(step.maxChanges, 'trade')}
+            </Text>
+          </Touch>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+interface AlternativesProps {
+  market: Market;
+  projections: Projections;
+  /** The best result first. */
+  results: OptimizerResult[];
+  chosen: number;
+  onChoose: (index: number) => void;
+}
+
+export function Alternatives({
+  market,
+  projections,
+  results,
+  chosen,
+  onChoose,
+}: AlternativesProps): ReactElement | null {
+  const styles = useStyles();
+  const season = useSeason();
+  const gains = results.map(
+    ({ resultLineup }) => planGameDays(season.rules, market, projections, resultLineup).gain,
+  );
+  const [best] = results;
+  if (!best || results.length < 2) return null;
+  const withMoves = results.map(
+    ({ expectedPoints }, index) => expectedPoints + (gains[index] ?? 0),
+  );
+  const bestWithMoves = withMoves.indexOf(Math.max(...withMoves));
+  const names = (ids: string[]): string => ids.map((id) => shortNameOf(season, id)).join(', ');
+  return (
+    <Card title="Close alternatives">
+      <Column gap="sm" role="radiogroup" aria-label="Lineups">
+        {results.map((result, index) => {
+          const { ins, outs } = tradesBetween(best.resultLineup, result.resultLineup);
+          return (
+            <Touch
+              key={index}
+              role="radio"
+              aria-checked={index === chosen}
+              onPress={() => onChoose(index)}
+              style={[styles.option, index === chosen && styles.chosen]}
+            >
+              <Row>
+                <Column grow>
+                  <Text kind="label">
+                    {index === 0 ? 'The top result' : `${names(ins)} instead of ${names(outs)}`}
+                  </Text>
+                  <Text kind="note" tone={index === bestWithMoves ? 'good' : 'quiet'}>
+                    {`${figure(withMoves[index])} with game-day moves${index === bestWithMoves ? ': the best' : ''}`}
+                  </Text>
+                </Column>
+                <Text kind="heading" numeric>
+                  {figure(result.expectedPoints)}
+                </Text>
+              </Row>
+            </Touch>
+          );
+        })}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,193 @@
+import type { Selection } from '@fba/core/api/lineups';
+import type { Objective, OptimizerRequest } from '@fba/core/api/optimizer';
+import { selectionOn } from '@fba/core/rules/board';
+import { optimizerLimits } from '@fba/core/rules/plans';
+import { tradesAllowed } from '@fba/core/rules/trades';
+import { useState, type ReactElement } from 'react';
+import { isFinal, Unreachable } from '../../data/client';
+import { useProjections } from '../../data/forecasts';
+import { useOnline, useRuntime, useTier } from '../../data/runtime-context';
+import { useNavigator } from '../../navigation/routes';
+import { GameDayPlan } from '../../parts/game-day-plan';
+import { Missing } from '../../parts/missing';
+import { useOpenInCreator, usePlan, type Plan } from '../../parts/plan';
+import { Locked, TierPill } from '../../parts/premium';
+import { useSaving } from '../../parts/saving';
+import { Screen } from '../../parts/screen';
+import { Button } from '../../ui/button';
+import { Segmented } from '../../ui/choices';
+import { Sparkles, WifiOff } from '../../ui/icons';
+import { Column, Row } from '../../ui/layout';
+import { Empty, Notice, Skeleton } from '../../ui/states';
+import { Controls } from './controls';
+import { Alternatives, TradeLadder } from './extras';
+import { Result } from './result';
+import { useOptimizerRun } from './runs';
+
+const OBJECTIVES: Record<Objective, string> = {
+  points: 'Points',
+  consistency: 'Consistency',
+  turnBalance: 'Turn balance',
+  budgetGain: 'Budget gain',
+};
+
+function NeedsConnection(): ReactElement {
+  const { refresh } = useRuntime();
+  return (
+    <Empty
+      icon={WifiOff}
+      title="The Optimizer needs a connection"
+      message="You’re offline. You can still trade by hand and save drafts: they sync later."
+      action={{ label: 'Try again', onPress: refresh }}
+    />
+  );
+}
+
+function Failure({ error, retry }: { error: Error; retry: () => void }): ReactElement {
+  if (error instanceof Unreachable) return <NeedsConnection />;
+  const final = isFinal(error) && error.code !== 'projections-pending';
+  return (
+    <Notice
+      tone={final ? 'bad' : 'caution'}
+      action={final ? undefined : { label: 'Retry', onPress: retry }}
+    >
+      {error.message}
+    </Notice>
+  );
+}
+
+function Optimizer({ plan }: { plan: Plan }): ReactElement {
+  const { count } = useRuntime();
+  const navigator = useNavigator();
+  const tier = useTier();
+  const { addDraft } = useSaving();
+  const openInCreator = useOpenInCreator();
+  const { round, standing } = plan;
+  const { market } = standing;
+  const projections = useProjections(round.number).data;
+  const limits = optimizerLimits(tier, tradesAllowed(standing.rules, round.number));
+
+  // The base is the court as it stood on opening: applying a result must not start another run.
+  const [{ playerIds, coachId }] = useState(() => selectionOn(plan.board));
+  const [request, setRequest] = useState<OptimizerRequest>({
+    objective: 'points',
+    forceIn: [],
+    forceOut: [],
+    base: { playerIds, coachId },
+  });
+  const [chosen, setChosen] = useState(0);
+  const change = (changes: Partial<OptimizerRequest>): void => {
+    setRequest({ ...request, ...changes });
+    setChosen(0);
+  };
+
+  const { run, extras } = useOptimizerRun(request);
+  const stale = run.isPlaceholderData;
+  const alternatives = (!extras.isPlaceholderData && extras.data?.alternatives) || [];
+  const results = run.data && !run.error ? [run.data, ...alternatives] : [];
+  const result = results[chosen] ?? results[0];
+  const apply = (selection: Selection): void => {
+    count('optimizer-applied');
+    openInCreator(round, selection, plan.draft?.id);
+  };
+
+  return (
+    <Screen
+      title="Optimizer"
+      aside={<TierPill tier={tier} />}
+      footer={
+        result && (
+          <Row>
+            <Button
+              grow
+              label="Save as draft"
+              disabled={stale}
+              onPress={() => addDraft(round, result.resultLineup)}
+            />
+            <Button
+              grow
+              kind="primary"
+              label="Apply to Creator"
+              disabled={stale}
+              onPress={() => apply(result.resultLineup)}
+            />
+          </Row>
+        )
+      }
+    >
+      <Segmented
+        label="Objective"
+        options={OBJECTIVES}
+        value={request.objective}
+        onChange={(objective) => change({ objective })}
+      />
+      <Controls
+        market={market}
+        base={{ playerIds, coachId }}
+        limits={limits}
+        request={request}
+        onChange={change}
+      />
+      {run.error && <Failure error={run.error} retry={run.refetch} />}
+      {run.isPending && <Skeleton rows={4} />}
+      {result && (
+        <Column gap="sm" aria-busy={stale} style={stale && { opacity: 0.5 }}>
+          <Result result={result} objective={request.objective} market={market} />
+          <TradeLadder
+            steps={extras.data?.byTrades ?? []}
+            chosen={result.maxChanges}
+            onChoose={(maxChanges) => change({ maxChanges })}
+          />
+          {projections && (
+            <GameDayPlan
+              market={market}
+              projections={projections}
+              selection={result.resultLineup}
+              onArrange={apply}
+            />
+          )}
+          {projections && (
+            <Alternatives
+              market={market}
+              projections={projections}
+              results={results}
+              chosen={chosen}
+              onChoose={setChosen}
+            />
+          )}
+        </Column>
+      )}
+      {tier === 'pro' && (
+        <Notice
+          icon={Sparkles}
+          action={{
+            label: 'See Ultra',
+            onPress: () => navigator.navigate('Paywall', { needs: 'ultra' }),
+          }}
+        >
+          Pro makes half the round’s trades in a run and keeps the coach. Ultra makes them all.
+        </Notice>
+      )}
+    </Screen>
+  );
+}
+
+export function OptimizerScreen(): ReactElement {
+  const plan = usePlan();
+  const online = useOnline();
+  const free = useTier() === 'free';
+  const [objective, setObjective] = useState<Objective>('points');
+  if (!free) return plan ? <Optimizer plan={plan} /> : <Missing what="round" />;
+  return (
+    <Screen title="Optimizer">
+      {!online && <NeedsConnection />}
+      <Segmented label="Objective" options={OBJECTIVES} value={objective} onChange={setObjective} />
+      <Locked
+        needs="pro"
+        rows={8}
+        title="The best trades, in an instant"
+        pitch="It finds the strongest lineup that your budget allows, gives a reason for each trade, and says whom to captain."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { SignedIn } from '@fba/core/api/accounts';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { shownLineups } from '../../data/outbox';
+import { useRuntime } from '../../data/runtime-context';
+import { goBack, type ScreenProps } from '../../navigation/routes';
+import { ConsentToggle } from '../../parts/consent-toggle';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/layout';
+import { Notice, Skeleton } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { EmailSignIn } from './email-sign-in';
+import { Page } from './page';
+
+export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { session, device, services, syncAccount } = useRuntime();
+  const { apple } = services;
+  const token = route.params?.token;
+
+  /** A newcomer goes on to Onboarding; anyone in the middle of something goes back to it. */
+  const enter = async (signedIn: SignedIn): Promise<void> => {
+    await session.signIn(signedIn);
+    await syncAccount();
+    const { outbox, workbench } = session.state.getState();
+    const hasLineups = outbox && shownLineups(outbox.state.getState()).length > 0;
+    const interrupted = workbench.getState().plan || navigation.getState().routes.length > 2;
+    if (hasLineups || interrupted) goBack(navigation);
+    else navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Onboarding' }] });
+  };
+
+  const { mutate: openLink, ...link } = useMutation({
+    mutationFn: (token: string) =>
+      session.call('verifyEmailSignIn', { input: { token } }).then(enter),
+  });
+  useEffect(() => {
+    if (token) openLink(token);
+  }, [token, openLink]);
+
+  const withApple = useMutation({
+    async mutationFn() {
+      const { nonce } = await session.call('appleNonce');
+      const input = await apple?.signIn(nonce);
+      if (input) await enter(await session.call('appleSignIn', { input }));
+    },
+  });
+
+  const browse = (): void => {
+    void device.update(() => ({ welcomed: true }));
+    goBack(navigation);
+  };
+
+  return (
+    <Page
+      title="Who’s in, who’s out, who’s captain."
+      message="Forecasts with their reasons, and the best trades for your budget, before every deadline."
+    >
+      {link.error && token && (
+        <Notice tone="bad" action={{ label: 'Retry', onPress: () => openLink(token) }}>
+          {link.error.message}
+        </Notice>
+      )}
+      {link.isPending ? <Skeleton rows={2} /> : <EmailSignIn onSignedIn={enter} />}
+      {apple && <apple.Button onPress={() => withApple.isPending || withApple.mutate()} />}
+      {withApple.error && (
+        <Notice tone="bad" action={{ label: 'Retry', onPress: withApple.mutate }}>
+          {withApple.error.message}
+        </Notice>
+      )}
+      <Card>
+        <ConsentToggle />
+      </Card>
+      <Button kind="plain" label="Browse without an account" onPress={browse} />
+      <Text kind="note" center>
+        An independent companion, with no tie to any league or its game.
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Selection } from '@fba/core/api/lineups';
+import { planGameDays } from '@fba/core/game-day/plan';
+import type { Step } from '@fba/core/game-day/steps';
+import type { Market } from '@fba/core/rules/almanac';
+import type { Projections } from '@fba/core/rules/outlook';
+import { startersOf } from '@fba/core/rules/roles';
+import { sameSelection } from '@fba/core/rules/squad';
+import type { ReactElement } from 'react';
+import { useSeason } from '../data/season';
+import { Button } from '../ui/button';
+import { Pill } from '../ui/figures';
+import { figure, signed, weekday } from '../ui/format';
+import { Card, Column } from '../ui/layout';
+import { Text } from '../ui/text';
+import { shortNameOf } from './words';
+
+function Advice({
+  who,
+  under,
+  move,
+  whom,
+}: {
+  who: string;
+  under: number;
+  move: string;
+  whom: string;
+}): ReactElement {
+  return (
+    <Text>
+      {who} under <Text kind="strong">{figure(under, 0)}</Text>: {move}{' '}
+      <Text kind="strong">{whom}</Text>
+    </Text>
+  );
+}
+
+function AfterDay({ step: { afterDay, armband, swaps } }: { step: Step }): ReactElement {
+  const season = useSeason();
+  const name = (id: string): string => shortNameOf(season, id);
+  return (
+    <Column gap="xs">
+      <Text kind="label" tone="quiet">{`After ${weekday(afterDay)}’s games`}</Text>
+      {armband && (
+        <Advice
+          who={armband.captainId ? name(armband.captainId) : 'Captain'}
+          under={armband.under}
+          move="move the armband to"
+          whom={name(armband.toId)}
+        />
+      )}
+      {swaps.map(({ outIds, anyone, under, inId }) => {
+        const named = outIds.map(name).join(', ');
+        const who = outIds.length === 1 ? named : anyone ? 'Lowest on court' : `Lowest of ${named}`;
+        return <Advice key={inId} who={who} under={under} move="bring on" whom={name(inId)} />;
+      })}
+    </Column>
+  );
+}
+
+interface Props {
+  market: Market;
+  projections: Projections;
+  selection: Selection;
+  onArrange?: (arrangement: Selection) => void;
+}
+
+/** Whom to start and captain first, and what to do after each game day. Nothing in a one-day round. */
+export function GameDayPlan({
+  market,
+  projections,
+  selection,
+  onArrange,
+}: Props): ReactElement | null {
+  const season = useSeason();
+  const { rules } = season;
+  const { arrangement, gain, steps } = planGameDays(rules, market, projections, selection);
+  if (steps.length === 0) return null;
+  const name = (id: string | null): string => shortNameOf(season, id);
+  return (
+    <Card title="Game-day plan" aside={<Pill tone="good" label={`${signed(gain)} expected`} />}>
+      <Column gap="xs">
+        <Text kind="label" tone="quiet">
+          Before the deadline
+        </Text>
+        <Text>
+          Captain <Text kind="strong">{name(arrangement.captainId)}</Text>.
+          {rules.bench && ` Start ${startersOf(rules, arrangement).map(name).join(', ')}.`}
+          {arrangement.sixthManId !== null && ` Sixth man: ${name(arrangement.sixthManId)}.`}
+        </Text>
+      </Column>
+      {steps.map((step) => (
+        <AfterDay key={step.afterDay} step={step} />
+      ))}
+      {onArrange && !sameSelection(arrangement, selection) && (
+        <Button label="Arrange the court this way" onPress={() => onArrange(arrangement)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Text } from './text';
+import { PHONE_WIDTH, radius, space, themedStyles } from './theme';
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+  card: { backgroundColor: theme.card, borderRadius: radius.lg, padding: space.md, gap: space.sm },
+  divider: { height: 1, backgroundColor: theme.line },
+}));
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  grow?: boolean;
+}
+
+export function Column({ gap, grow, style, ...props }: StackProps): ReactElement {
+  const styles = useStyles();
+  return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  grow,
+  spread,
+  wrap,
+  style,
+  ...props
+}: StackProps & { spread?: boolean; wrap?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        { gap: space[gap] },
+        grow && styles.grow,
+        spread && styles.spread,
+        wrap && styles.wrap,
+        style,
+      ]}
+    />
+  );
+}
+
+interface CardProps extends ViewProps {
+  title?: string;
+  /** Stands to the right of the title. */
+  aside?: ReactNode;
+}
+
+export function Card({ title, aside, children, style, ...props }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={title} {...props} style={[styles.card, style]}>
+      {title !== undefined && (
+        <Row spread wrap gap="xs">
+          <Text kind="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {typeof aside === 'string' ? <Text kind="note">{aside}</Text> : aside}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+/** The width between a screen's margins. */
+export const useContentWidth = (): number =>
+  Math.min(useWindowDimensions().width, PHONE_WIDTH) - 2 * space.lg;

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { font, useTheme, type Tone } from './theme';
+
+const type = (
+  fontSize: number,
+  lineHeight: number,
+  fontFamily: string,
+  letterSpacing = 0,
+): object => ({
+  fontSize,
+  lineHeight,
+  fontFamily,
+  letterSpacing,
+  flexShrink: 1,
+});
+
+const kinds = StyleSheet.create({
+  hero: type(40, 46, font.bold, -1),
+  title: type(26, 32, font.bold, -0.6),
+  figure: type(20, 26, font.bold, -0.3),
+  heading: type(16, 22, font.bold),
+  strong: type(15, 20, font.medium),
+  body: type(15, 21, font.regular),
+  label: type(13, 18, font.medium),
+  note: type(13, 18, font.regular),
+  tiny: type(11, 14, font.medium),
+});
+
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
+
+interface Props extends TextProps {
+  kind?: keyof typeof kinds;
+  tone?: Tone;
+  /** Tabular figures that never wrap to make room for a neighbour. */
+  numeric?: boolean;
+  center?: boolean;
+  grow?: boolean;
+}
+
+export function Text({
+  kind = 'body',
+  tone,
+  numeric,
+  center,
+  grow,
+  style,
+  ...props
+}: Props): ReactElement {
+  const color = useTheme()[tone ?? (kind === 'note' ? 'quiet' : 'text')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={kind === 'hero' || kind === 'title' || kind === 'tiny' ? 1.2 : 1.6}
+      {...props}
+      style={[
+        kinds[kind],
+        numeric && styles.numeric,
+        center && styles.center,
+        grow && styles.grow,
+        { color },
+        style,
+      ]}
+    />
+  );
+}
