@@ -40,7 +40,7 @@ function describe(subscription: Subscription, period: Period, now: number): obje
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
     startTime: new Date(period.start),
-    subscriptionState: `SUBSCRIPTION_STATE_${stateOf(subscription, expiry <= now)}`,
+    subscriptionState: `SUBSCRIPTION_STATE_${period.playState ?? stateOf(subscription, expiry <= now)}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${period.finished ? 'ACKNOWLEDGED' : 'PENDING'}`,
     linkedPurchaseToken: period.linkedToken,
     externalAccountIdentifiers: { obfuscatedExternalAccountId: period.accountId },

@@ -4,6 +4,9 @@ import { SignJWT, type JWK, type JWTPayload } from 'jose';
 /** The app's id in both stand-in stores. */
 export const APP_ID = 'test.fba.app';
 
+/** Fixed, so that sessions survive a restart, and too short for the release server to accept. */
+export const DEV_JWT_SECRET = 'for development only';
+
 export interface SigningKey {
   privateKey: KeyObject;
   publicKey: KeyObject;

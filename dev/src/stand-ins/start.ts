@@ -12,7 +12,7 @@ import { generateChain, type Chain } from './chain';
 import { serveCheckout } from './checkout';
 import { createCourier, type Courier } from './courier';
 import { serveGooglePlay, type GoogleStandIn } from './google-play';
-import { APP_ID } from './keys';
+import { APP_ID, DEV_JWT_SECRET } from './keys';
 import { startMailCatcher, type MailCatcher } from './mail';
 import { SENTRY_PROJECTS, serveSentry, type Reports } from './sentry';
 import { createStores, type Stores } from './stores';
@@ -103,8 +103,7 @@ export async function startStandIns(options: Options): Promise<StandIns> {
       now,
       publicUrl,
       appLink,
-      // Too short for the release server to accept.
-      jwtSecret: 'for development only',
+      jwtSecret: DEV_JWT_SECRET,
       sendMail: smtpMailer(mail.url, 'sign-in@example.com'),
       apple: appleSignIn({ ...apple.settings, origin: `${url}/apple` }, now),
       appStore: appStore({ bundleId: APP_ID, root: chain.root }),

@@ -13,6 +13,8 @@ export interface Period {
   end: number;
   trial: boolean;
   refundedAt?: number;
+  /** Makes Google Play report this state, such as ON_HOLD. */
+  playState?: string;
   /** The app has finished it, or the server has acknowledged it. */
   finished: boolean;
 }

@@ -41,7 +41,9 @@ function parser(shape: Type | undefined): (value: unknown) => unknown {
   return (value) => {
     const parsed: unknown = strict?.(value);
     if (!(parsed instanceof type.errors)) return parsed;
-    const problems = [...parsed].slice(0, MAX_PROBLEMS).map(({ message }) => message.slice(0, 200));
+    const problems = [...parsed]
+      .slice(0, MAX_PROBLEMS)
+      .map(({ propString, message }) => `${propString || 'The body'} ${message}`.slice(0, 200));
     throw new Refused('bad-input', problems.join('; '));
   };
 }

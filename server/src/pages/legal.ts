@@ -55,5 +55,6 @@ of our server may be reported to Sentry, with nothing that names you.</p>
 <h2>Export and deletion</h2>
 <p>In Settings you can export your data or delete your account. Deletion takes effect at once, though
 backups hold a copy until they are replaced. The store’s record of a refunded or replaced purchase
-stays, tied to no account, until a month after it would have ended.</p>
+stays, as does what the store tells us later of a subscription that it still bills. Both are tied to
+no account, and are deleted a month after their period ends.</p>
 ${CONTACT}`;
