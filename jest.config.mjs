@@ -14,5 +14,6 @@ export default {
   projects: [
     { ...node, displayName: 'core', roots: ['<rootDir>/core'] },
     { ...node, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev/src'] },
+    { ...node, displayName: 'billing', roots: ['<rootDir>/billing'] },
   ],
 };

@@ -108,6 +108,15 @@ async function claim(db: Database, dataSet: string): Promise<void> {
   );
 }
 
+/** Drops the tables, and the domains and enums that their columns use, in one transaction. */
+async function wipe(db: Database, tables: string[]): Promise<void> {
+  const { rows } = await sql<{ name: string }>`
+    select distinct atttypid::regtype::text as name from pg_attribute join pg_type on oid = atttypid
+    where attrelid = any(${tables}::regclass[]) and typtype in ('d', 'e')`.execute(db);
+  const drops = [`drop table ${tables.join(', ')}`, ...rows.map(({ name }) => `drop type ${name}`)];
+  await sql.raw(drops.join('; ')).execute(db);
+}
+
 async function prepare(
   db: Database,
   name: string,
@@ -125,7 +134,7 @@ async function prepare(
     if (reset) {
       const added = [...difference(tables, own.tables), ...difference(seasons, own.seasons)];
       if (added.length > 0) throw foreign(`data (${added.join(', ')})`);
-      await sql`drop table ${sql.raw(tables.join(', '))}`.execute(db);
+      await wipe(db, tables);
       await claim(db, dataSet.key);
     } else if (own.dataSet !== dataSet.key) {
       throw new CannotStart(

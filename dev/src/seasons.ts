@@ -7,19 +7,23 @@ import { readSeasons } from '@fba/server/ingestion/read-seasons';
 import { formatReport } from '@fba/server/ingestion/report';
 import { writeDemoSeason, type DemoOptions } from './demo/season';
 import { eveOf } from './eve';
+import { CannotStart } from './options';
 
 async function importAt(db: Database, dirs: string[], now: number): Promise<number> {
   const report = await ingest(db, dirs, { now });
-  if (!report.ok) throw new Error(formatReport(report));
+  if (!report.ok) throw new CannotStart(formatReport(report));
   return now;
 }
 
 /** Imports season folders, oldest first, on the eve of the last one's open round. Returns that time. */
 export async function importFolders(db: Database, dirs: string[]): Promise<number> {
-  const rounds = (await readSeasons(dirs)).at(-1)?.rounds ?? [];
+  const seasons = await readSeasons(dirs).catch((report: Error) => {
+    throw new CannotStart(report.message);
+  });
+  const rounds = seasons.at(-1)?.rounds ?? [];
   const open = rounds.find((round) => !round.processed);
   const now = open ? eveOf(open.deadline.getTime()) : rounds.at(-1)?.endsAt.getTime();
-  if (now === undefined) throw new Error(`${dirs.at(-1)} holds no season with rounds.`);
+  if (now === undefined) throw new CannotStart(`${dirs.at(-1)} holds no season with rounds.`);
   return importAt(db, dirs, now);
 }
 

@@ -5,7 +5,7 @@ import { runningClock } from './clock';
 import { addingOwn, saveState, type DevDatabase, type DevState } from './database';
 import type { DemoOptions } from './demo/season';
 import { DEMO_MANAGERS, seedManager } from './managers/seed';
-import { CannotStart, type DataSet } from './options';
+import type { DataSet } from './options';
 import { serveDevPage } from './page/routes';
 import { roundControls } from './rounds';
 import { importDemo, importFolders } from './seasons';
@@ -27,11 +27,7 @@ const demoOf = ({ dirs, bench }: DataSet, state: DevState | undefined): DemoOpti
 
 /** Imports the data set and the demo managers. Returns the eve of the open round. */
 async function seed(db: Database, dirs: string[], demo: DemoOptions | undefined): Promise<number> {
-  const now = await addingOwn(db, () =>
-    demo ? importDemo(db, demo) : importFolders(db, dirs),
-  ).catch((error: Error) => {
-    throw new CannotStart(error.message);
-  });
+  const now = await addingOwn(db, () => (demo ? importDemo(db, demo) : importFolders(db, dirs)));
   for (const tier of TIERS) await seedManager(db, tier, now);
   await saveState(db, { now });
   return now;

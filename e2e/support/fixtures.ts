@@ -3,7 +3,7 @@ import type { Tier } from '@fba/core/api/fields';
 import { test as base, expect } from '@playwright/test';
 import type { TestData } from '../../server/test/database';
 import { networkOf } from './network';
-import { startWorld, type World } from './world';
+import type { World } from './world';
 
 /** Chromium's own lines for a refusal and for no network. Both are answers that the app handles. */
 const ROUTINE = /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
@@ -27,6 +27,8 @@ export const test = base.extend<Fixtures>({
 
   world: [
     async ({ baseURL, data }, use) => {
+      // Loaded here, so that the process which only lists the tests doesn't load the server.
+      const { startWorld } = await import('./world');
       const world = await startWorld(baseURL, data);
       await use(world);
       await world.close();

@@ -24,7 +24,7 @@ export interface Fixture {
 }
 
 /** Pins the calendar: `round` starts on `day` (YYYY-MM-DD) in `timeZone`. */
-export interface Anchor {
+interface Anchor {
   round: number;
   day: string;
   timeZone: string;

@@ -11,14 +11,14 @@ const HOME_EDGE = 0.014;
 /** A side shoots this much worse for each point that it leads by, which keeps games close. */
 const EASING = 0.0016;
 
-export interface Line {
+interface Line {
   player: Player;
   starter: boolean;
   minutes: number;
   box: BoxScore & { threesMade: number; threesAttempted: number };
 }
 
-export interface Side {
+interface Side {
   lines: Line[];
   score: number;
   /** Added to its chance of making a shot in this game. */

@@ -15,7 +15,7 @@ import { drawFixtures, ROUNDS, type Fixture } from './fixtures';
 import { playGame, type Result } from './game';
 import { canPlay, nextInjuries, type InjuryList } from './injuries';
 
-export const DEMO_ROUNDS_PLAYED = 20;
+const DEMO_ROUNDS_PLAYED = 20;
 
 export interface DemoOptions {
   /** 0 to 38; 20 by default. Playing more rounds never changes the earlier ones. */

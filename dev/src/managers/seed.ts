@@ -15,9 +15,9 @@ import { pickTeam, type Habits } from './history';
 const PLAN_DAYS = 365;
 
 export const DEMO_MANAGERS: Record<Tier, Habits & { email: string; seed: number }> = {
-  free: { email: 'free@example.com', seed: 1, misjudgment: 2.5, trades: 2 },
-  pro: { email: 'pro@example.com', seed: 2, misjudgment: 2, trades: 3 },
-  ultra: { email: 'ultra@example.com', seed: 3, misjudgment: 1.5, trades: 3 },
+  free: { email: 'free@example.com', seed: 5, misjudgment: 1.5, trades: 2 },
+  pro: { email: 'pro@example.com', seed: 5, misjudgment: 1, trades: 3 },
+  ultra: { email: 'ultra@example.com', seed: 10, misjudgment: 0.8, trades: 4 },
 };
 
 /**

@@ -18,7 +18,7 @@ const STYLE = `
   pre { white-space: pre-wrap; overflow-wrap: anywhere }
   [role=status] { padding: .6rem .9rem; background: #8882; border-left: 4px solid }`;
 
-export interface PageView extends Pick<FarEnds, 'mail' | 'sentry' | 'stores'> {
+interface PageView extends Pick<FarEnds, 'mail' | 'sentry' | 'stores'> {
   appUrl: string;
   now: number;
   league: League;
