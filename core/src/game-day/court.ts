@@ -75,3 +75,13 @@ export const countChanges = (from: Court, to: Court): number =>
   to.starters.filter((starter) => !from.starters.includes(starter)).length +
   Number(to.sixthMan !== from.sixthMan) +
   Number(to.captain !== from.captain);
+
+/** Equal for courts in which those who play before `day` have the same roles. */
+export function signature({ starters, sixthMan, captain }: Court, day: number): number {
+  let key = 0;
+  for (let n = 0; n < starters.length; n++) {
+    if (starters[n]!.day < day) key += 2 ** starters[n]!.index;
+  }
+  key = key * 64 + (sixthMan && sixthMan.day < day ? sixthMan.index + 1 : 0);
+  return key * 64 + (captain && captain.day < day ? captain.index + 1 : 0);
+}

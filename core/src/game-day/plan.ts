@@ -3,7 +3,7 @@ import type { Selection } from '../api/lineups';
 import type { Market } from '../rules/almanac';
 import { expectedPoints, type Projections } from '../rules/outlook';
 import { roundPoints } from '../rules/scoring';
-import { EMPTY_SELECTION, selectionOf } from '../rules/squad';
+import { selectionOf } from '../rules/squad';
 import { isLegal, readCourt, writeCourt } from './court';
 import { readRoster } from './roster';
 import { createSearch } from './search';
@@ -32,9 +32,7 @@ export function planGameDays(
   const roster = readRoster(rules, market, projections, selection);
   if (!roster) return unchanged;
   const search = createSearch(roster);
-  const court = search.bestCourt(
-    readCourt(rules, roster, { ...EMPTY_SELECTION, benchIds: selection.playerIds }),
-  );
+  const court = search.bestCourt({ starters: [], sixthMan: undefined, captain: undefined });
   if (!court) return unchanged;
 
   const arrangement = writeCourt(selection, court);
@@ -45,5 +43,5 @@ export function planGameDays(
   );
   const given = readCourt(rules, roster, selection);
   if (gain <= 0 && isLegal(roster, given, given, 0)) return unchanged;
-  return { arrangement, gain, steps: describeSteps(roster, search.worths, court) };
+  return { arrangement, gain, steps: describeSteps(roster, search, court) };
 }

@@ -2,8 +2,8 @@ import { mean, memoize, range } from 'es-toolkit';
 import type { Member } from './roster';
 
 /**
- * A Korobov lattice. In scenario `n` the roster's `i`th player takes outcome number
- * `n × multiplier^i mod size`, so each takes every outcome once and any few are evenly mixed.
+ * A Korobov lattice. The `i`th player steps through his `size` outcomes `multiplier^i` at a time, so
+ * each meets every outcome once, and any few players' outcomes are evenly mixed.
  */
 export interface Lattice {
   size: number;
@@ -11,9 +11,9 @@ export interface Lattice {
 }
 
 /** Enough to tell two courts apart, as both meet the same scenarios. */
-export const COARSE: Lattice = { size: 61, multiplier: 16 };
+export const COARSE: Lattice = { size: 31, multiplier: 12 };
 /** For the figure that is shown. */
-export const FINE: Lattice = { size: 251, multiplier: 37 };
+export const FINE: Lattice = { size: 127, multiplier: 49 };
 
 /** Scores lean right: a huge game is likelier than an equally bad one. */
 const SKEWNESS = 0.5;
@@ -52,7 +52,9 @@ export function scenariosOf(members: readonly Member[], { size, multiplier }: La
     // Without a shift, the first scenario would be everyone's worst game at once.
     const shift = Math.floor(size * 0.618 * member.index ** 2);
     for (let n = 0; n < size; n++) {
-      scenarios[n]![member.index] = outcomes[(n * stride + shift) % size]!;
+      // Running up the outcomes and back down (the tent transform) makes a lattice more exact.
+      const step = 2 * ((n * stride + shift) % size);
+      scenarios[n]![member.index] = outcomes[step < size ? step : 2 * size - 1 - step]!;
     }
     stride = (stride * multiplier) % size;
   }

@@ -1,9 +1,9 @@
 import { maxBy, meanBy, memoize, uniqBy } from 'es-toolkit';
 import { createBreak, type Break, type Choice } from './break';
-import { benchOf, countChanges, exchange, isLegal, onCourt, type Court } from './court';
+import { benchOf, countChanges, exchange, isLegal, onCourt, signature, type Court } from './court';
 import type { Roster } from './roster';
 import { COARSE, FINE, scenariosOf, type Lattice } from './scenarios';
-import { weighCourt, worthByDay, type Worth } from './worth';
+import { weighCourt, worthByDay } from './worth';
 
 /** How many of a court's neighbours are played out, the most promising first. */
 const SHORTLIST = 6;
@@ -13,25 +13,13 @@ const HOPELESS = 1.5;
 const COST_OF_A_CHANGE = 1e-5;
 
 export interface Search {
-  worths: Worth[];
+  /** One before each remaining game day. */
+  breaks: Break[];
   /** The best court that `current` may become before the next game day, if any is legal. */
   bestCourt(current: Court): Court | undefined;
   /** What the best moves of later breaks add to a court's expected points. */
   laterGain(court: Court): number;
 }
-
-/** Equal for courts in which those who play before `day` have the same roles. */
-function signature({ starters, sixthMan, captain }: Court, day: number): number {
-  let key = 0;
-  for (let n = 0; n < starters.length; n++) {
-    if (starters[n]!.day < day) key += 2 ** starters[n]!.index;
-  }
-  key = key * 64 + (sixthMan && sixthMan.day < day ? sixthMan.index + 1 : 0);
-  return key * 64 + (captain && captain.day < day ? captain.index + 1 : 0);
-}
-
-const bySignature = <Value>(compute: (court: Court) => Value, day: number): typeof compute =>
-  memoize(compute, { getCacheKey: (court: Court) => signature(court, day) });
 
 /** Every court one exchange of roles away, legal or not. */
 function neighbours(roster: Roster, court: Court): Court[] {
@@ -55,10 +43,8 @@ function neighbours(roster: Roster, court: Court): Court[] {
  */
 export function createSearch(roster: Roster): Search {
   const { members } = roster;
-  const worths = worthByDay(roster);
-  const [now, next, ...later] = worths.map((worth) =>
-    bySignature(createBreak(roster, worth), worth.day),
-  ) as [Break, ...Break[]];
+  const breaks = worthByDay(roster).map((worth) => createBreak(roster, worth));
+  const [now, next, ...later] = breaks as [Break, ...Break[]];
   const expectations = {
     places: members.map(({ expected }) => expected),
     armbands: members.map(({ expected, moved }) => (moved ? 0 : expected)),
@@ -68,24 +54,25 @@ export function createSearch(roster: Roster): Search {
   function playOut(first: Choice, scores: number[]): number {
     let choice = first;
     // A legal court can always stay as it is, so each break has an answer.
-    for (let n = 0; n < later.length; n++) choice = later[n]!(choice.bestCourt(scores)!);
+    for (let n = 0; n < later.length; n++) choice = later[n]!.choiceFor(choice.bestCourt(scores)!);
     return choice.bestWorth(scores);
   }
 
   function withMoves(lattice: Lattice): (court: Court) => number {
     if (!next) return withoutMoves;
     const scenarios = scenariosOf(members, lattice);
-    return bySignature((court) => {
-      const first = next(court);
+    const value = (court: Court): number => {
+      const first = next.choiceFor(court);
       return meanBy(scenarios, (scores) => playOut(first, scores));
-    }, 1);
+    };
+    return memoize(value, { getCacheKey: (court: Court) => signature(court, 1) });
   }
   const roughly = withMoves(COARSE);
   const closely = withMoves(FINE);
 
   function shortlist(court: Court, rivals: Court[]): Court[] {
     if (!next) return [];
-    const estimate = (one: Court): number => weighCourt(roster, one, worths[0]);
+    const estimate = (one: Court): number => weighCourt(roster, one, now.worth);
     const floor = estimate(court) - HOPELESS;
     const ranked = rivals
       .map((rival) => ({ rival, worth: estimate(rival) }))
@@ -96,12 +83,21 @@ export function createSearch(roster: Roster): Search {
     return uniqBy(ranked, (rival) => signature(rival, 1)).slice(0, SHORTLIST);
   }
 
+  /** A guess can't see that its formation shuts a later player out, so each formation gets its own. */
+  function otherFormations(current: Court): Court[] {
+    if (!next || roster.formations.length === 1) return [];
+    return roster.formations.flatMap((formation) => {
+      const confined = createBreak({ ...roster, formations: [formation] }, now.worth);
+      return confined.choiceFor(current).bestCourt(expectations.places) ?? [];
+    });
+  }
+
   function bestCourt(current: Court): Court | undefined {
-    const guess = now(current).bestCourt(expectations.places);
+    const guess = now.choiceFor(current).bestCourt(expectations.places);
     if (!guess) return undefined;
     const value = (court: Court): number =>
       roughly(court) - COST_OF_A_CHANGE * countChanges(current, court);
-    for (let best = guess; ;) {
+    for (let best = maxBy([guess, ...otherFormations(current)], value) ?? guess; ;) {
       const rivals = [current, ...neighbours(roster, best)].filter((rival) =>
         isLegal(roster, current, rival, 0),
       );
@@ -114,7 +110,7 @@ export function createSearch(roster: Roster): Search {
   }
 
   return {
-    worths,
+    breaks,
     bestCourt,
     laterGain: (court) => Math.max(0, closely(court) - withoutMoves(court)),
   };

@@ -1,7 +1,7 @@
-import { maxBy, round } from 'es-toolkit';
-import { benchOf, exchange, isLegal, onCourt, type Court } from './court';
+import { difference, round } from 'es-toolkit';
+import { exchange, isLegal, onCourt, type Court } from './court';
 import type { Member, Roster } from './roster';
-import type { Worth } from './worth';
+import type { Search } from './search';
 
 /** "Captain under 13: armband to Vidal." If the new captain is not a starter, he comes on first. */
 export interface ArmbandRule {
@@ -31,57 +31,58 @@ export interface Step {
 }
 
 /** Directly, or by way of a player who has yet to play and changes between the five and sixth man. */
-function canReplace(roster: Roster, court: Court, leaver: Member, reserve: Member): boolean {
+function replace(roster: Roster, court: Court, leaver: Member, reserve: Member): Court | undefined {
   const direct = exchange(court, leaver, reserve);
-  return onCourt(direct).some((via) =>
-    isLegal(roster, court, exchange(direct, reserve, via), reserve.day),
-  );
+  return [reserve, ...onCourt(direct)]
+    .map((via) => exchange(direct, reserve, via))
+    .find((after) => isLegal(roster, court, after, reserve.day));
 }
 
 /**
- * The plan in rules of thumb, for a manager who opens with `court`. Each break brings on only those
- * who play next, since a later player loses nothing by waiting. Breaks with no rule are left out.
+ * The plan in rules of thumb, for a manager who opens with `court`. A break's rules name those who
+ * would come on or be captain if everyone before had scored nothing, and of them only those who play
+ * next, since a later player loses nothing by waiting. Breaks with no rule are left out.
  */
-export function describeSteps(roster: Roster, worths: readonly Worth[], court: Court): Step[] {
+export function describeSteps(roster: Roster, { breaks }: Search, court: Court): Step[] {
   const steps: Step[] = [];
+  const blanks = roster.members.map(({ moved, expected }) => (moved ? expected : 0));
   /** Everyone who may be on court by now, each with a court that has him. */
   const holders = new Map(onCourt(court).map((member) => [member, court]));
 
-  for (const worth of worths.slice(1)) {
-    const { day, armbands } = worth;
-    const playsNext = (member: Member): boolean => member.day === day && !member.absent;
+  for (const { worth, choiceFor } of breaks.slice(1)) {
+    const { day, places, armbands } = worth;
+    const rescue = choiceFor(court).bestCourt(blanks) ?? court;
     const played = [...holders].filter(([member]) => member.day < day);
+    const reserves = difference(onCourt(rescue), onCourt(court))
+      .filter((member) => member.day === day && !member.absent)
+      .sort((a, b) => places[b.index]! - places[a.index]! || a.index - b.index);
 
     const swaps: SwapRule[] = [];
-    for (const reserve of benchOf(roster, court).filter(playsNext)) {
-      const leavers = played.filter(([member, his]) => canReplace(roster, his, member, reserve));
-      const likeliest = maxBy(leavers, ([member]) => -member.expected);
-      if (!likeliest) continue;
-      holders.set(reserve, exchange(likeliest[1], likeliest[0], reserve));
+    for (const reserve of roster.placeWeight > 0 ? reserves : []) {
+      const outIds: string[] = [];
+      for (const [leaver, before] of played) {
+        const after = replace(roster, before, leaver, reserve);
+        if (!after) continue;
+        outIds.push(leaver.id);
+        holders.set(reserve, after);
+      }
       const under = round(worth.breakEven(reserve), 1);
-      if (roster.placeWeight === 0 || !Number.isFinite(under)) continue;
-      const outIds = leavers.map(([member]) => member.id);
-      swaps.push({ outIds, anyone: leavers.length === played.length, under, inId: reserve.id });
+      if (outIds.length === 0 || !(under > 0)) continue;
+      swaps.push({ outIds, anyone: outIds.length === played.length, under, inId: reserve.id });
     }
-    swaps.sort((a, b) => b.under - a.under);
 
-    const { captain } = court;
-    const heir = maxBy(
-      roster.members.filter(
-        (member) => playsNext(member) && roster.formations.some((one) => one[member.position]),
-      ),
-      ({ index }) => armbands[index]!,
-    );
+    const heir = rescue.captain;
     const armband =
-      heir && captain && captain.day < day && roster.armbandWeight > 0
+      heir?.day === day && court.captain && court.captain.day < day && roster.armbandWeight > 0
         ? {
-            captainId: steps.some((step) => step.armband) ? null : captain.id,
+            captainId: steps.some((step) => step.armband) ? null : court.captain.id,
             under: round(armbands[heir.index]!, 1),
             toId: heir.id,
           }
         : null;
-    if (armband || swaps.length > 0)
+    if (armband || swaps.length > 0) {
       steps.push({ afterDay: roster.days[day - 1]!, armband, swaps });
+    }
   }
   return steps;
 }
