@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { connect } from '../db/connection';
 import { migrate } from '../db/migrate';
 import { ingestAndFile, settledDrops } from '../ingestion/import-folder';
-import { formatReport } from '../ingestion/report';
+import { formatReport, someOf } from '../ingestion/report';
 import { formatStatus } from '../ingestion/status';
 
 const HELP = `Usage: npm run ingest -- [PATH...] [OPTIONS]
@@ -78,8 +78,8 @@ async function main(): Promise<void> {
     if (status) return console.log(await formatStatus(db, Date.now(), season));
     if (!watch) return await run();
     console.log(`Watching ${folder}. Ctrl-C stops.`);
-    for await (const _ of settledDrops(folder)) {
-      console.log(`\n${new Date().toISOString()}`);
+    for await (const names of settledDrops(folder)) {
+      console.log(`\n${new Date().toISOString()}: ${someOf(names)}`);
       await run().catch(complain);
     }
   } finally {

@@ -72,17 +72,17 @@ export async function ingestAndFile(
   });
 }
 
-/** How many looks in a row must find the same files: usually, and while one of them is cut short. */
+/** How many looks in a row must find the same files: always, and more if one is cut short. */
 const QUIET_LOOKS = { whole: 4, cutShort: 30 };
 
 /**
- * Yields whenever the folder has new files that have stopped growing. It looks and doesn't listen,
+ * Yields the names in the folder whenever they have stopped growing. It looks and doesn't listen,
  * since network shares and container mounts send no events.
  */
 export async function* settledDrops(
   folder: string,
   pause = (): Promise<void> => sleep(500),
-): AsyncGenerator<void> {
+): AsyncGenerator<string[]> {
   let last = new Map<string, string>();
   let quiet = 0;
   let due = QUIET_LOOKS.whole;
@@ -97,7 +97,7 @@ export async function* settledDrops(
         (await readBatch([...waiting.keys()], createReport())).cutShort;
       // Files that are still here after that, because the database was down, get another try.
       due += QUIET_LOOKS.cutShort;
-      if (!isCutShort) yield;
+      if (!isCutShort) yield [...waiting.keys()].map((path) => basename(path));
     }
     await pause();
   }

@@ -30,7 +30,8 @@ async function roundLines(db: Database, seasonId: string, now: number): Promise<
       own(season.injuryLists).length > 0 && 'injury list',
       own(forecasts).length > 0 && 'projections',
       state === 'processed' && pending > 0 && `waits for ${counted(pending, 'result')}`,
-      state === 'completed' && lacking.length > 0 && `waits for stat lines of ${someOf(lacking)}`,
+      state === 'completed' &&
+        `waits for stat lines${lines.length > 0 ? ` of ${someOf(lacking)}` : ''}`,
     ];
     const columns = [
       String(round.number).padStart(5),

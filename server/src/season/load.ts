@@ -1,3 +1,4 @@
+import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection';
 import { LIST_KEYS, type RoundForecast, type SeasonData, type SeasonList } from './data';
@@ -14,6 +15,24 @@ export async function seasonIds(db: Database): Promise<string[]> {
   return rows.map((row) => row.seasonId);
 }
 
+/** Renames the columns once a list: the camel-case plugin does it once a row, at twice the time. */
+async function loadList(db: Database, seasonId: string, list: SeasonList): Promise<object[]> {
+  const query = db
+    .selectFrom(list)
+    .selectAll()
+    .where('seasonId', '=', seasonId)
+    .orderBy(sql.join(LIST_KEYS[list].map((column) => sql.ref(column))));
+  const { rows } = await db.withoutPlugins().executeQuery<Record<string, unknown>>(query.compile());
+  const names = Object.keys(rows[0] ?? {})
+    .filter((column) => column !== 'season_id')
+    .map((column) => ({ column, field: camelCase(column) }));
+  return rows.map((row) => {
+    const renamed: Record<string, unknown> = {};
+    for (const { column, field } of names) renamed[field] = row[column];
+    return renamed;
+  });
+}
+
 export async function loadSeason(db: Database, id: string): Promise<SeasonData> {
   const season = await db
     .selectFrom('seasons')
@@ -21,15 +40,8 @@ export async function loadSeason(db: Database, id: string): Promise<SeasonData> 
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   const lists: Record<string, unknown[]> = {};
-  for (const [list, key] of Object.entries(LIST_KEYS)) {
-    const rows = await db
-      .selectFrom(list as SeasonList)
-      .selectAll()
-      .where('seasonId', '=', id)
-      .orderBy(sql.join(key.map((column) => sql.ref(column))))
-      .execute();
-    lists[list] = rows.map(({ seasonId: _, ...row }) => row);
-  }
+  for (const list of Object.keys(LIST_KEYS) as SeasonList[])
+    lists[list] = await loadList(db, id, list);
   return { ...season, ...lists } as SeasonData;
 }
 

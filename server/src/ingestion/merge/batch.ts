@@ -1,18 +1,15 @@
-import { basename, dirname } from 'node:path';
+import { dirname } from 'node:path';
 import { rowsById } from '../../season/clubs';
 import type { SeasonData } from '../../season/data';
 import type { Batch } from '../read/batch';
 import { placeOf, type Sheet } from '../read/sheet';
-import { fail, quote, warn, type Report } from '../report';
+import { fail, quote, type Report } from '../report';
 import { emptySeason } from './draft';
+import { findSeason, hintReader, type Hints } from './hints';
 import { mergeSeason, type MergedSeason } from './season';
 
-export interface MergeOptions {
+export interface MergeOptions extends Hints {
   now: number;
-  /** For files that name no round. */
-  round?: number;
-  /** For files that name no season. */
-  season?: string;
 }
 
 const lastDeadline = ({ rounds }: SeasonData): number =>
@@ -24,42 +21,60 @@ export const oldestFirst = (seasons: SeasonData[]): SeasonData[] =>
     .filter(({ rounds }) => rounds.length > 0)
     .sort((a, b) => lastDeadline(a) - lastDeadline(b) || (a.rules.id < b.rules.id ? -1 : 1));
 
-/** "2025-26" for "2025/2026" or "stats_2025-26.csv". */
-function yearsIn(text: string): string | undefined {
-  const spans = [...text.matchAll(/(?<!\d)20(\d\d)[-_/–](?:20)?(\d\d)(?!\d)/g)];
-  const [, from, to] =
-    spans.find(([, first, second]) => Number(second) === Number(first) + 1) ?? [];
-  return from && `20${from}-${to}`;
+function noSuchSeason(name: string | undefined, seasons: SeasonData[]): string {
+  if (seasons.length === 0) return 'No season is loaded. Import a folder with a season.json first.';
+  const ids = seasons.map(({ rules }) => rules.id).join(', ');
+  return name === undefined
+    ? `Nothing says which season this is. Pass --season with one of: ${ids}.`
+    : `Season ${quote(name)} is not loaded, only ${ids}. Import its folder first.`;
 }
 
-/** From "round-17" or "R17". A market "after round 17" is the one before round 18. */
-function roundInName({ source, part, kind }: Sheet): number | undefined {
-  const pattern = /(after[ _-]*)?(?<![a-z])(?:round|rd|r)[ _-]*(\d{1,3})(?![\da-z])/i;
-  const [, after, digits] =
-    pattern.exec(part ?? '') ?? pattern.exec(source.name) ?? pattern.exec(source.label) ?? [];
-  const isMarket = kind !== 'box scores' && kind !== 'games';
-  return digits === undefined ? undefined : Number(digits) + (after && isMarket ? 1 : 0);
-}
-
-/** An option serves the files whose names don't say. With one file, it can only be meant for that. */
-function nameOrOption<Value>(
-  named: Value | undefined,
-  option: Value | undefined,
-  sheet: Sheet,
-  isAlone: boolean,
+/** The batch's sheets, split where their rows are of several seasons. Each summary names its own. */
+function sortIntoSeasons(
+  batch: Batch,
+  seasons: SeasonData[],
+  options: Hints,
   report: Report,
-): Value | undefined {
-  const value = isAlone ? (option ?? named) : (named ?? option);
-  if (named !== undefined && option !== undefined && named !== option)
-    warn(
-      report,
-      placeOf(sheet),
-      `Its name says ${named} and the command says ${option}: ${value} was used.`,
+): Sheet[] {
+  const folders = new Map(
+    batch.seasons.map(({ source, rules }) => [dirname(source.path), rules?.id]),
+  );
+  const hintsOf = hintReader(batch.sheets, options, report);
+  // A file dropped with one season's folder is for that season; with several, it has to say.
+  const [dropped] = folders.values();
+  const usual =
+    folders.size > 1
+      ? undefined
+      : (dropped ?? (oldestFirst(seasons).at(-1) ?? seasons.at(-1))?.rules.id);
+
+  return batch.sheets.flatMap((read) => {
+    const folder = dirname(read.source.path);
+    const sheet = { ...read, inSeasonFolder: folders.has(folder) };
+    // Its season file has errors, so its rows have nothing to be matched with.
+    if (sheet.inSeasonFolder && !folders.get(folder)) return [];
+    const { round, season = usual } = hintsOf(sheet, folders.get(folder));
+    const parts = rowsById(
+      sheet.entries,
+      (entry) => entry.round?.seasonId ?? entry.season ?? season,
     );
-  return value;
+    if (parts.size === 0) parts.set(season, []);
+
+    return [...parts].flatMap(([name, entries]) => {
+      const seasonId = name && findSeason(seasons, name);
+      if (!seasonId) {
+        const place =
+          name === season ? placeOf(sheet) : placeOf(sheet, entries[0], 'season', 'round');
+        fail(report, place, noSuchSeason(name, seasons));
+        return [];
+      }
+      const summary = { ...sheet.summary, seasonId, rounds: [], rows: entries.length };
+      report.files.push(summary);
+      return [{ ...sheet, headers: { ...sheet.headers }, entries, round, summary }];
+    });
+  });
 }
 
-/** Sorts a batch's rows into their seasons and merges them. Returns the seasons that it touches. */
+/** Merges a batch into the stored seasons, without changing them. Returns those that it touches. */
 export function mergeBatch(
   stored: SeasonData[],
   batch: Batch,
@@ -67,79 +82,17 @@ export function mergeBatch(
   report: Report,
 ): MergedSeason[] {
   const seasons = new Map(stored.map((season) => [season.rules.id, season]));
-  const sheets = new Map<string, Sheet[]>();
   for (const { source, rules } of batch.seasons) {
     if (!rules) continue;
     seasons.set(rules.id, { ...(seasons.get(rules.id) ?? emptySeason(rules)), rules });
-    sheets.set(rules.id, []);
-    report.files.push({
-      file: source.label,
-      takenFor: 'rules',
-      seasonId: rules.id,
-      rounds: [],
-      rows: 1,
-      used: [],
-      ignored: [],
+    const file = { file: source.label, takenFor: 'rules', seasonId: rules.id };
+    report.files.push({ ...file, rounds: [], rows: 1, used: [], ignored: [] });
+  }
+  const sheets = sortIntoSeasons(batch, [...seasons.values()], options, report);
+  return [...seasons]
+    .filter(([id]) => report.files.some(({ seasonId }) => seasonId === id))
+    .map(([id, season]) => {
+      const own = sheets.filter(({ summary }) => summary.seasonId === id);
+      return mergeSeason(season, own, options.now, report);
     });
-  }
-  const folders = rowsById(batch.seasons, ({ source }) => dirname(source.path));
-  // A file dropped with a season's folder is for that season; with several, it has to say.
-  const dropped = [...sheets.keys()];
-  const current =
-    dropped.length > 1
-      ? undefined
-      : (dropped[0] ?? (oldestFirst(stored).at(-1) ?? stored.at(-1))?.rules.id);
-  const isAlone = new Set(batch.sheets.map((sheet) => sheet.source)).size === 1;
-  const find = (text: string): string | undefined =>
-    seasons.has(text)
-      ? text
-      : [...seasons.values()].find(({ rules }) =>
-          [rules.id, rules.label].some(
-            (name) =>
-              (yearsIn(name) ?? name.toLowerCase()) === (yearsIn(text) ?? text.toLowerCase()),
-          ),
-        )?.rules.id;
-
-  for (const sheet of batch.sheets) {
-    const beside = folders.get(dirname(sheet.source.path))?.at(-1);
-    // Its season file has errors, so its rows have nothing to be matched with.
-    if (beside && !beside.rules) continue;
-    const round = nameOrOption(
-      roundInName(sheet),
-      beside ? undefined : options.round,
-      sheet,
-      isAlone,
-      report,
-    );
-    const named =
-      yearsIn(sheet.source.name) ??
-      beside?.rules?.id ??
-      yearsIn(basename(dirname(sheet.source.path)));
-    const fallback = nameOrOption(named, options.season, sheet, isAlone, report) ?? current;
-    const parts = rowsById(
-      sheet.entries,
-      (entry) => entry.round?.seasonId ?? entry.season ?? fallback,
-    );
-    for (const [name, entries] of parts.size > 0 ? parts : parts.set(fallback, [])) {
-      const seasonId = name === undefined ? undefined : find(name);
-      const summary = { ...sheet.summary, seasonId, rounds: [], rows: entries.length };
-      report.files.push(summary);
-      if (seasonId === undefined) {
-        const what =
-          name === undefined ? 'No season is loaded' : `Season ${quote(name)} is not loaded`;
-        const cause =
-          name === undefined && dropped.length > 1
-            ? 'Nothing says which season this is. Pass --season.'
-            : `${what}. Import its folder, with its season.json, first.`;
-        fail(report, placeOf(sheet), cause);
-      } else {
-        const part = { ...sheet, entries, round, summary, inSeasonFolder: Boolean(beside) };
-        sheets.set(seasonId, [...(sheets.get(seasonId) ?? []), part]);
-      }
-    }
-  }
-  return [...seasons].flatMap(([id, season]) => {
-    const own = sheets.get(id);
-    return own ? [mergeSeason(season, own, options.now, report)] : [];
-  });
 }

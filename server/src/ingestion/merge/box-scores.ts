@@ -1,14 +1,14 @@
-import type { GameRow, StatLine } from '../../season/data';
+import type { StatLine } from '../../season/data';
 import { noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
-import { fail, quote } from '../report';
-import { scheduleOf } from './calendar';
-import { careerIn, isOnTime, isPlayer, replaceRow, type Draft } from './draft';
-import { gameFinder, gameName, tooEarly } from './fixtures';
-import { createMatcher, skip, type Match, type Miss } from './matching';
+import { fail, warn, type Place } from '../report';
+import { scheduleOf, type Schedule } from './calendar';
+import { isOnTime, isPlayer, replaceRow, type Draft } from './draft';
+import { gameName, tooEarly } from './fixtures';
+import { skip, type Match, type Miss } from './matching';
 import { mergePriceMoves, type PriceMove } from './prices';
 import { repeatGuard } from './repeats';
-import { playedRound } from './row-rounds';
-import { mergedLine, showsPlay } from './stat-line';
+import { scoreEntries, sideIn, type ScoreEntry } from './score-rows';
+import { mergedLine, showsPlay, type LineKey } from './stat-line';
 import { clubOfRow } from './transfers';
 
 /** The row that last wrote each stat line of a batch. */
@@ -23,53 +23,32 @@ const SHOTS = [
   ['freeThrowsMade', 'freeThrowsAttempted'],
 ] as const;
 
-/** Each row's round, and its game if it names one. Undefined after an error. */
-function occasionFinder(
+/** The stat line that a player's row is about, or why he can't have one. */
+function lineKeyOf(
   draft: Draft,
-  sheet: Sheet,
-): (entry: Entry) => { round: number; game?: GameRow } | undefined {
-  const findGame = gameFinder(draft, sheet);
-  const roundOf = playedRound(draft, sheet);
-  const schedule = scheduleOf(draft.games.values());
-  const unknown = new Set<string>();
-  return (entry) => {
-    const found = findGame(entry);
-    if (!found) return undefined;
-    const { game, sides } = found;
-    if (game && entry.round && entry.round.number !== game.round)
-      return fail(
-        draft.report,
-        placeOf(sheet, entry, 'round'),
-        `Game ${game.id} is in round ${game.round}.`,
-      );
-    if (game) return { round: game.round, game };
-    const named = sides ? gameName(sides) : entry.gameId;
-    const stated = entry.round?.number ?? sheet.round;
-    if (named === undefined || (stated && !schedule.hasFixtures(stated))) {
-      const round = roundOf(entry);
-      return round ? { round } : undefined;
-    }
-    if (!unknown.has(named))
-      fail(
-        draft.report,
-        placeOf(sheet, entry, 'gameId', 'homeTeamId'),
-        `Season ${draft.rules.id} has no game ${quote(named)}.`,
-      );
-    unknown.add(named);
-    return undefined;
-  };
-}
-
-/** In a row that names its game, he is on one of its two sides. */
-function sideIn(draft: Draft, game: GameRow, { member, club }: Match): string | undefined {
-  const clubs = club === undefined ? careerIn(draft, member).map(({ teamId }) => teamId) : [club];
-  return clubs.findLast((one) => one === game.homeTeamId || one === game.awayTeamId);
+  schedule: Schedule,
+  { round, game: named }: ScoreEntry,
+  found: Match,
+  place: () => Place,
+): LineKey | Miss {
+  const { id, name, teamId: latest } = found.member;
+  const miss = (cause: string): Miss => ({ place: place(), cause });
+  if (named?.status === 'cancelled') return miss(`${gameName(named)} is cancelled.`);
+  // A row that names its game is a record of that game, so its club is as sure as with an id.
+  const teamId =
+    named?.status === 'moved'
+      ? sideIn(draft, named, found)
+      : clubOfRow(draft, { ...found, byId: found.byId || Boolean(named) }, round, place);
+  const game = schedule.gameOf(round, teamId);
+  if (teamId === undefined || (named && game !== named))
+    return miss(`${name} of ${teamId ?? found.club ?? latest} is on neither side of ${named?.id}.`);
+  if (!game && schedule.hasFixtures(round))
+    return miss(`${name}'s club, ${teamId}, has no game in round ${round}.`);
+  return { round, playerId: id, gameId: game?.id ?? null, teamId };
 }
 
 export function mergeBoxScores(draft: Draft, sheet: Sheet, origins: Origins): void {
   const { rules, report } = draft;
-  const occasionOf = occasionFinder(draft, sheet);
-  const match = createMatcher(draft, sheet);
   const isRepeat = repeatGuard(draft, sheet);
   const schedule = scheduleOf(draft.games.values());
   const rounded =
@@ -78,80 +57,68 @@ export function mergeBoxScores(draft: Draft, sheet: Sheet, origins: Origins): vo
   const moves: PriceMove[] = [];
   const refusals = new Set<string>();
 
-  function mergeLine(entry: Entry, found: Match, round: number, named?: GameRow): Miss | undefined {
-    const { member } = found;
-    const clubPlace = (): Miss['place'] => placeOf(sheet, entry, 'teamId', 'playerId', 'name');
-    const sure = named ? { ...found, byId: true } : found;
-    const teamId =
-      named?.status === 'moved'
-        ? sideIn(draft, named, found)
-        : clubOfRow(draft, sure, round, clubPlace);
-    const game = schedule.gameOf(round, teamId);
-    if (named?.status === 'cancelled')
-      return { place: clubPlace(), cause: `${gameName(named)} is cancelled.` };
-    if (teamId === undefined || (named && game !== named))
-      return {
-        place: clubPlace(),
-        cause: `${member.name} of ${teamId ?? found.club ?? member.teamId} is on neither side of game ${named?.id}.`,
-      };
-    if (!game && schedule.hasFixtures(round))
-      return {
-        place: clubPlace(),
-        cause: `${member.name}'s club, ${teamId}, has no game in round ${round}.`,
-      };
-
-    const early = tooEarly(draft, round, game);
-    // For a game that is still to be played, the official table lists each player's average.
-    if (early && !named && game?.status === 'moved')
-      return skip(draft, { place: clubPlace(), cause: early });
-    if (early && !refusals.has(early))
-      fail(report, placeOf(sheet, entry, 'round', 'gameId'), early);
-    if (early) return void refusals.add(early);
-
-    const key = { round, playerId: member.id, gameId: game?.id ?? null, teamId };
+  function storeLine(entry: Entry, key: LineKey, name: string): void {
+    const { round, playerId, teamId, gameId } = key;
     const onTime = isOnTime(draft, key);
-    if (
-      isRepeat(
-        entry,
-        `${member.name} (${member.id}) in ${onTime ? `round ${round}` : key.gameId}`,
-        'playerId',
-        'name',
-      )
-    )
-      return undefined;
-    const stored = draft.lines
-      .get(member.id)
-      ?.find(
-        (line) => line.round === round && (onTime ? isOnTime(draft, line) : line.teamId === teamId),
-      );
+    const subject = `${name} (${playerId}) in ${onTime ? `round ${round}` : gameId}`;
+    if (isRepeat(entry, subject, 'playerId', 'name')) return;
+    const isSame = (line: StatLine): boolean =>
+      line.round === round && (line.teamId === teamId || (onTime && isOnTime(draft, line)));
+    const stored = draft.lines.get(playerId)?.find(isSame);
     const line = mergedLine(rules, key, entry, stored, rounded);
-    for (const [made, attempted] of SHOTS) {
-      if ((line[made] ?? 0) > (line[attempted] ?? Infinity))
-        fail(
-          report,
-          placeOf(sheet, entry, made, attempted),
-          `${line[made]} shots can't be made from ${line[attempted]} attempts.`,
-        );
-    }
-    replaceRow(draft.lines, member.id, stored, line);
+    replaceRow(draft.lines, playerId, stored, line);
     origins.set(line, { sheet, entry });
-    return undefined;
+
+    const rival =
+      stored?.pointsStated && stored.fantasyPoints !== line.fantasyPoints && origins.get(stored);
+    if (rival) {
+      const cause = `${name}'s ${line.fantasyPoints} replaces ${stored.fantasyPoints} from ${rival.sheet.summary.file}.`;
+      warn(report, placeOf(sheet, entry, 'fantasyPoints'), cause);
+    }
+    for (const [made, attempted] of SHOTS) {
+      if ((line[made] ?? 0) <= (line[attempted] ?? Infinity)) continue;
+      const cause = `${line[made]} shots can't be made from ${line[attempted]} attempts.`;
+      fail(report, placeOf(sheet, entry, made, attempted), cause);
+    }
   }
 
-  for (const entry of sheet.entries) {
-    const { round, game } = occasionOf(entry) ?? {};
-    if (!round) continue;
+  function reject(entry: Entry, miss: Miss): void {
+    if (showsPlay(rules, entry)) fail(report, miss.place, miss.cause);
+    else skip(draft, miss);
+  }
+
+  for (const row of scoreEntries(draft, sheet)) {
+    const { entry, round, game, found } = row;
     noteRound(sheet, round);
-    if (game?.status !== 'moved' && !tooEarly(draft, round)) draft.attempted.add(round);
-    const found = match(entry, round);
+    const early = tooEarly(draft, round, game);
+    if (early && !refusals.has(early))
+      fail(report, placeOf(sheet, entry, 'round', 'gameId'), early);
+    if (early) refusals.add(early);
+    else if (game?.status !== 'moved') draft.attempted.add(round);
+    if ('cause' in found) {
+      reject(entry, found);
+      continue;
+    }
+
+    const { member } = found;
+    if ((entry.price ?? entry.newPrice ?? entry.oldPrice ?? entry.priceChange) !== undefined)
+      moves.push({ entry, member, round });
     // A coach's points come from the result, so only his price is taken.
-    const miss =
-      'cause' in found ? found : isPlayer(found.member) && mergeLine(entry, found, round, game);
-    if (miss && showsPlay(rules, entry)) fail(report, miss.place, miss.cause);
-    else if (miss) skip(draft, miss);
-    const isPriced =
-      (entry.price ?? entry.newPrice ?? entry.oldPrice ?? entry.priceChange) !== undefined;
-    if (isPriced && 'member' in found) moves.push({ entry, member: found.member, round });
+    if (!isPlayer(member)) continue;
+    const place = (): Place => placeOf(sheet, entry, 'teamId', 'playerId', 'name');
+    const key = lineKeyOf(draft, schedule, row, found, place);
+    if ('cause' in key) {
+      reject(entry, key);
+      continue;
+    }
+    // In a table of the whole round, the figure for a moved game is his average, not a game of his.
+    const moved = game || isOnTime(draft, key) ? undefined : schedule.gameOf(round, key.teamId);
+    if (moved && (!entry.minutes || tooEarly(draft, round, moved)))
+      skip(draft, {
+        place: place(),
+        cause: `${gameName(moved)} is moved, so ${member.name} counts his average.`,
+      });
+    else storeLine(entry, key, member.name);
   }
   mergePriceMoves(draft, sheet, moves);
 }

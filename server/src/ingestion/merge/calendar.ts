@@ -35,11 +35,11 @@ function setRound(
   const { timeZone } = draft.rules;
   const gameDays = [...new Set(round.gameDays)].sort();
   const day = gameDays.reduce((a, b) => (a > b ? a : b), dayOf(round.deadline, timeZone));
+  const stored = draft.rounds.get(round.number);
   draft.rounds.set(round.number, {
-    scoresAttempted: false,
-    processed: false,
-    ...draft.rounds.get(round.number),
     ...round,
+    scoresAttempted: Boolean(stored?.scoresAttempted) && round.deadline.getTime() <= draft.now,
+    processed: stored?.processed ?? false,
     gameDays,
     endsAt: instantOf({ day, clock: { seconds: DAY_SECONDS } }, timeZone),
   });
@@ -76,7 +76,12 @@ function onTimeGames(games: GameRow[]): GameRow[] {
 
 /** Works out moved games, game days and deadlines from the fixtures. */
 export function settleCalendar(draft: Draft): void {
-  for (const [number, all] of rowsById(draft.games.values(), (game) => game.round)) {
+  const fixtures = rowsById(draft.games.values(), (game) => game.round);
+  // A round that only a mistyped fixture made goes when that is corrected.
+  for (const { number, deadlineStated } of draft.rounds.values()) {
+    if (!deadlineStated && !fixtures.has(number)) draft.rounds.delete(number);
+  }
+  for (const [number, all] of fixtures) {
     all.sort((a, b) => a.tipOff.getTime() - b.tipOff.getTime());
     const games = all.filter((game) => game.status !== 'cancelled');
     const onTime = new Set(onTimeGames(games));

@@ -1,5 +1,5 @@
 import type { SeasonRules } from '@fba/core/api/league';
-import { careerOf, rowsById, type Career, type Sighting } from '../../season/clubs';
+import { careerOf, clubAt, rowsById, type Career, type Sighting } from '../../season/clubs';
 import {
   LIST_KEYS,
   type AliasRow,
@@ -125,6 +125,9 @@ export const sightingsOf = (draft: Draft, id: string): Sighting[] => [
 
 export const careerIn = (draft: Draft, member: Member): Career =>
   careerOf(member, sightingsOf(draft, member.id));
+
+export const clubIn = (draft: Draft, member: Member, round: number): string =>
+  clubAt(careerIn(draft, member), round) ?? member.teamId;
 
 /** Puts a row among its owner's, in place of `old`. */
 export function replaceRow<Row>(

@@ -94,6 +94,15 @@ function faultOf(
   return undefined;
 }
 
+function strandsLines({ lines }: Draft, stored: GameRow, game: GameRow): boolean {
+  const clubs = [game.homeTeamId, game.awayTeamId];
+  const stays =
+    game.round === stored.round &&
+    clubs.includes(stored.homeTeamId) &&
+    clubs.includes(stored.awayTeamId);
+  return !stays && [...lines.values()].some((own) => own.some(({ gameId }) => gameId === game.id));
+}
+
 /** Merges fixtures and results. Returns where each new result came from, by game. */
 export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][] {
   const find = gameFinder(draft, sheet);
@@ -141,6 +150,12 @@ export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][
     if (isRepeat(entry, game.id, 'gameId', 'homeTeamId')) continue;
     const fault = faultOf(game, entry);
     if (fault) fail(draft.report, placeOf(sheet, entry, fault[0]), fault[1]);
+    if (stored && strandsLines(draft, stored, game))
+      fail(
+        draft.report,
+        placeOf(sheet, entry, 'gameId'),
+        `${game.id} has stat lines, so it stays ${gameName(stored)} in round ${stored.round}.`,
+      );
     if (game.homeScore !== null && (stored?.homeScore ?? null) === null)
       results.push([game.id, placeOf(sheet, entry, 'homeScore')]);
     draft.games.set(game.id, game);

@@ -1,5 +1,5 @@
 import type { InjuryList } from '../../season/data';
-import { instantOf } from '../read/dates';
+import { instantOf, parseMoment } from '../read/dates';
 import { noteRound, placeOf, type Sheet } from '../read/sheet';
 import { fail } from '../report';
 import { comingRound, isPlayer, type Draft } from './draft';
@@ -10,10 +10,11 @@ import { marketRound } from './row-rounds';
 type Injury = InjuryList['entries'][number];
 
 /** When the list was drawn up. Dates that differ by row are the injuries' own, and don't say. */
-function listDate({ rules }: Draft, { entries }: Sheet): number | undefined {
-  const date = entries[0]?.date;
-  const isShared = date && entries.every((entry) => entry.date?.day === date.day);
-  return isShared ? instantOf(date, rules.timeZone).getTime() : undefined;
+function listDate({ rules }: Draft, { entries, source }: Sheet): number | undefined {
+  const dates = entries.flatMap((entry) => entry.date ?? []);
+  const shared = dates.every(({ day }) => day === dates[0]?.day) ? dates[0] : undefined;
+  const date = shared ?? parseMoment(/20\d\d-[01]\d-[0-3]\d/.exec(source.name)?.[0] ?? '');
+  return typeof date === 'object' ? instantOf(date, rules.timeZone).getTime() : undefined;
 }
 
 function roundAfter({ rounds }: Draft, time: number): number {

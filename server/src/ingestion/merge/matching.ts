@@ -1,9 +1,9 @@
 import { foldName } from '@fba/core/names';
-import { clubAt } from '../../season/clubs';
+import { once } from 'es-toolkit';
 import type { Field } from '../read/columns';
-import { placeOf, type Entry, type Sheet } from '../read/sheet';
+import { ignoreColumn, placeOf, type Entry, type Sheet } from '../read/sheet';
 import { fail, quote, someOf, warn, type Place } from '../report';
-import { aliasKey, careerIn, type Draft, type Member } from './draft';
+import { aliasKey, careerIn, clubIn, type Draft, type Member } from './draft';
 import { indexNames, type NameIndex } from './names';
 
 /** Finds a row by its id, in any letter case if need be. */
@@ -70,21 +70,6 @@ export interface Miss {
 export const skip = ({ report }: Draft, { place, cause }: Miss): undefined =>
   warn(report, place, `Skipped. ${cause}`);
 
-/** A bare "ID" beside names is often another site's. It is ours if it mostly agrees with them. */
-function dropForeignIds(sheet: Sheet, isOurs: (entry: Entry) => boolean): void {
-  const { id: header, name, lastName } = sheet.headers;
-  if (
-    !header ||
-    !(name ?? lastName) ||
-    sheet.entries.filter(isOurs).length * 2 > sheet.entries.length
-  )
-    return;
-  for (const entry of sheet.entries) delete entry.id;
-  delete sheet.headers.id;
-  sheet.summary.used = sheet.summary.used.filter((used) => used !== header);
-  sheet.summary.ignored = [header, ...sheet.summary.ignored];
-}
-
 /** Finds the player or coach of each row of a sheet, as of a round. It never guesses. */
 export function createMatcher(
   draft: Draft,
@@ -92,14 +77,23 @@ export function createMatcher(
 ): (entry: Entry, round: number) => Match | Miss {
   const findMember = idLookup(draft.members);
   const findClub = clubLookup(draft);
-  let index: NameIndex | undefined;
-  const named = (lookup: keyof NameIndex, name: string): Member[] =>
-    (index ??= indexNames([...draft.members.values()]))
-      [lookup](name)
-      .flatMap((id) => draft.members.get(id) ?? []);
-  dropForeignIds(sheet, (entry) =>
-    named('bySurname', nameIn(entry) ?? '').some((member) => member === findMember(entry.id ?? '')),
-  );
+  const index = once(() => indexNames([...draft.members.values()]));
+  function named(lookup: keyof NameIndex, name: string): Member[] {
+    const find = index()[lookup];
+    return find(name).flatMap((id) => draft.members.get(id) ?? []);
+  }
+  const aliased = (text: string, teamId = ''): Member | undefined =>
+    draft.members.get(
+      draft.aliases.get(aliasKey({ alias: foldName(text), teamId }))?.targetId ?? '',
+    );
+
+  // A bare "ID" beside names is often another site's. It is ours if it mostly agrees with them.
+  if (sheet.headers.id && (sheet.headers.name ?? sheet.headers.lastName)) {
+    const agreeing = sheet.entries.filter((entry) =>
+      named('bySurname', nameIn(entry) ?? '').some((one) => one === findMember(entry.id ?? '')),
+    );
+    if (agreeing.length * 2 <= sheet.entries.length) ignoreColumn(sheet, 'id');
+  }
   let warnedOfNoClubs = false;
 
   function byName(
@@ -108,16 +102,12 @@ export function createMatcher(
     round: number,
     place: Place,
   ): Member | string {
-    const alias = foldName(name);
-    const settled =
-      draft.aliases.get(aliasKey({ alias, teamId: club ?? '' })) ??
-      draft.aliases.get(aliasKey({ alias, teamId: '' }));
-    const aliased = draft.members.get(settled?.targetId ?? '');
-    if (aliased) return aliased;
+    const settled = aliased(name, club) ?? aliased(name);
+    if (settled) return settled;
 
     const exact = named('byFullName', name);
     const near = [...new Set([...exact, ...named('bySurnameAndInitial', name)])];
-    const atClub = (member: Member): boolean => clubAt(careerIn(draft, member), round) === club;
+    const atClub = (member: Member): boolean => clubIn(draft, member, round) === club;
     const everAtClub = (member: Member): boolean =>
       careerIn(draft, member).some(({ teamId }) => teamId === club);
     const fits = [exact.filter(atClub), near.filter(atClub), exact, near.filter(everAtClub)].find(
@@ -136,7 +126,7 @@ export function createMatcher(
       warn(
         draft.report,
         place,
-        `${subject} was taken for ${member.name} (${member.id}), of ${clubAt(careerIn(draft, member), round)} in round ${round}.`,
+        `${subject} was taken for ${member.name} (${member.id}), of ${clubIn(draft, member, round)} in round ${round}.`,
       );
     if (!club && !warnedOfNoClubs)
       warn(
@@ -155,9 +145,7 @@ export function createMatcher(
       return { place: placeOf(sheet, entry, 'teamId', 'teamName'), cause: unknownClub(clubText) };
 
     const id = entry.playerId ?? entry.coachId ?? entry.id;
-    const aliased = (text: string): string =>
-      draft.aliases.get(aliasKey({ alias: foldName(text), teamId: '' }))?.targetId ?? '';
-    const known = id === undefined ? undefined : (findMember(id) ?? draft.members.get(aliased(id)));
+    const known = id === undefined ? undefined : (findMember(id) ?? aliased(id));
     if (known) return { member: known, byId: true, club };
 
     const name = nameIn(entry);

@@ -1,9 +1,8 @@
 import { toTenths } from '@fba/core/rules/money';
-import { clubAt } from '../../season/clubs';
 import type { PriceRow } from '../../season/data';
-import { noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
+import { ignoreColumn, noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
 import { warn } from '../report';
-import { careerIn, comingRound, replaceRow, type Draft, type Member } from './draft';
+import { clubIn, comingRound, replaceRow, type Draft, type Member } from './draft';
 import { createMatcher, skip } from './matching';
 import { repeatGuard } from './repeats';
 import { marketRound } from './row-rounds';
@@ -26,8 +25,7 @@ export function setPrice(
 ): void {
   const stored = draft.prices.get(member.id)?.find((price) => price.round === round);
   const current = draft.members.get(member.id) ?? member;
-  const teamId =
-    club ?? stored?.teamId ?? clubAt(careerIn(draft, current), round) ?? current.teamId;
+  const teamId = club ?? stored?.teamId ?? clubIn(draft, current, round);
   replaceRow(draft.prices, member.id, stored, { round, entityId: member.id, teamId, tenths });
 }
 
@@ -94,6 +92,7 @@ export function mergePrices(draft: Draft, sheet: Sheet): void {
   const tellsMoves = Boolean(oldPrice ?? newPrice ?? (price ? undefined : priceChange));
   const roundOf = marketRound(draft, sheet, tellsMoves ? undefined : comingRound(draft));
   const moves: PriceMove[] = [];
+  if (!tellsMoves) ignoreColumn(sheet, 'priceChange');
 
   for (const entry of sheet.entries) {
     const round = roundOf(entry);

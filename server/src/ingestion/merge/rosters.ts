@@ -76,7 +76,7 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
     const member: Member = {
       id: stored?.id ?? id,
       name: firstNameFirst(name ?? id),
-      teamId: teamId ?? '',
+      teamId: stored?.teamId ?? teamId ?? '',
       clubSince: stored ? stored.clubSince : isNewSeason ? null : round,
       leftAfterRound: (sheet.headers.leftAfterRound ? entry : stored)?.leftAfterRound ?? null,
       ...(sheet.kind === 'players' && {
@@ -84,7 +84,8 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
       }),
     };
     draft.members.set(member.id, member);
-    if (stored && stored.teamId !== member.teamId) transfer(draft, member, member.teamId, round);
+    if (teamId && teamId !== member.teamId)
+      transfer(draft, member, teamId, round, placeOf(sheet, entry, 'teamId'));
     if (entry.teamId ?? entry.teamName) draft.rostered.add(member.id);
     if (entry.price !== undefined && !draft.prices.get(member.id)?.length)
       setPrice(draft, member, round, toTenths(entry.price));

@@ -33,7 +33,7 @@ export function showsPlay({ pricing }: SeasonRules, entry: Entry): boolean | und
   return minutes === 0 ? false : undefined;
 }
 
-type LineKey = Pick<StatLine, 'round' | 'playerId' | 'gameId' | 'teamId'>;
+export type LineKey = Pick<StatLine, 'round' | 'playerId' | 'gameId' | 'teamId'>;
 
 /**
  * A stored line with a row's fields laid over it. `rounded` says that the row's file gives whole

@@ -3,7 +3,16 @@ import { warn, type Place } from '../report';
 import { careerIn, sightingsOf, type Draft, type Member } from './draft';
 import type { Match } from './matching';
 
-export function transfer(draft: Draft, member: Member, teamId: string, round: number): void {
+/** Moves a player or coach to another club from `round` on, and says so in the report. */
+export function transfer(
+  draft: Draft,
+  member: Member,
+  teamId: string,
+  round: number,
+  place: Place,
+): void {
+  const move = `${member.name} moves from ${member.teamId} to ${teamId}, from round ${round}.`;
+  warn(draft.report, place, move);
   draft.members.set(member.id, { ...member, teamId, clubSince: round });
   const prices = draft.prices.get(member.id) ?? [];
   draft.prices.set(
@@ -19,10 +28,12 @@ export function transfer(draft: Draft, member: Member, teamId: string, round: nu
  */
 export function clubOfRow(
   draft: Draft,
-  { member, byId, club }: Match,
+  { member: matched, byId, club }: Match,
   round: number,
   place: () => Place,
 ): string {
+  // An earlier row of the same file may have moved him.
+  const member = draft.members.get(matched.id) ?? matched;
   if (byId && club === member.teamId) return club;
   const career = careerIn(draft, member);
   const known = clubAt(career, round) ?? member.teamId;
@@ -35,13 +46,6 @@ export function clubOfRow(
     isNewest &&
     !draft.rostered.has(member.id) &&
     (byId || career.every(({ teamId }) => teamId !== club));
-  if (moves) {
-    warn(
-      draft.report,
-      place(),
-      `${member.name} moves from ${member.teamId} to ${club}, from round ${round}.`,
-    );
-    transfer(draft, member, club, round);
-  }
+  if (moves) transfer(draft, member, club, round, place());
   return moves || byId || (isNewest && club === member.teamId) ? club : known;
 }

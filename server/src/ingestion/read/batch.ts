@@ -9,6 +9,7 @@ import { readRules } from './season-file';
 import { readSheet, type Sheet } from './sheet';
 import { listSources, SEASON_FILE, withinLimits, type Source } from './sources';
 import type { Table } from './table';
+import { workbookTables } from './workbook';
 
 /** Everything that was dropped together, typed but not yet matched with a season. */
 export interface Batch {
@@ -27,8 +28,9 @@ function decode(bytes: Buffer): string {
 }
 
 async function contentOf(name: string, bytes: Buffer): Promise<Table[] | { rules: unknown }> {
-  if (/\.xlsx$/i.test(name)) return (await import('./workbook')).workbookTables(bytes);
+  if (/\.xlsx$/i.test(name)) return workbookTables(bytes);
   const text = decode(bytes);
+  if (text.trim() === '') return [];
   if (!/\.(nd)?jsonl?$/i.test(name) && !/^(\{|\[\s*[[{])/.test(text.trimStart()))
     return csvTables(text);
   const value = parseJson(text);

@@ -89,10 +89,12 @@ const minutes: Cell<number | 'did not play'> = (column) => {
 /** 17, "r_17", "Round 17", or an id of our own, which names the season too. */
 const round: Cell<{ number: number; seasonId?: string }> = () =>
   reading((cell) => {
-    const [, seasonId, digits] =
-      /^(?:(.+)-r|(?:r|rd|round)[ ._-]*)?(\d+)(?:[.,]0+)?$/i.exec(cell) ?? [];
-    const number = Number(digits);
-    return number >= 1 && number <= LIMITS.rounds ? { number, seasonId } : undefined;
+    const [, seasonId, digits = ''] =
+      /^(?:(.+)-r|(?:r|rd|round)[ ._-]*)?(\d[\d.,e+]*)$/i.exec(cell) ?? [];
+    const number = parseNumber(digits) ?? 0;
+    return Number.isInteger(number) && number >= 1 && number <= LIMITS.rounds
+      ? { number, seasonId }
+      : undefined;
   }, `is not a round from 1 to ${LIMITS.rounds}, such as 17 or r_17`);
 
 const moment: Cell<Moment> = (column) => {

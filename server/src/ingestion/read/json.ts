@@ -19,7 +19,9 @@ function parse(text: string, what: string): unknown {
   try {
     value = JSON.parse(text);
   } catch (error) {
-    throw new CutShort(`${what} is not valid JSON: ${(error as Error).message}.`);
+    throw new CutShort(
+      `${what} is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ')}.`,
+    );
   }
   checkDepth(value, 1);
   return value;
@@ -54,6 +56,7 @@ export function recordTable(items: unknown[], shared: JsonObject, part?: string)
     return [{ row: index + 1, cells }];
   });
   const header = [...columns.keys()];
+  checkSize('cells', header.length * rows.length);
   for (const row of rows) row.cells = header.map((_, column) => row.cells[column] ?? '');
   return { part, header, rows };
 }

@@ -6,6 +6,7 @@ export const LIMITS = {
   unpackedMegabytes: 100,
   rows: 200_000,
   columns: 200,
+  cells: 5_000_000,
   jsonDepth: 8,
   cellLength: 500,
   rounds: 200,
@@ -19,7 +20,7 @@ export class Unreadable extends Error {}
 /** Unreadable in a way that a file which is still being written would be. */
 export class CutShort extends Unreadable {}
 
-export function checkSize(what: 'rows' | 'columns', count: number): void {
+export function checkSize(what: 'rows' | 'columns' | 'cells', count: number): void {
   if (count > LIMITS[what])
     throw new Unreadable(`It has more than ${LIMITS[what].toLocaleString('en')} ${what}.`);
 }

@@ -37,7 +37,7 @@ const tidy = (cell: string): string =>
   /^[\w.]*$/.test(cell)
     ? cell
     : cell
-        .replace(/\p{Cf}/gu, '')
+        .replace(/[\u00AD\u200B\u200E\u200F\uFEFF]/g, '')
         .replace(/\s+/g, ' ')
         .trim()
         .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1')
@@ -92,6 +92,7 @@ function readColumn(sheet: Sheet, field: Field, column: string[], report: Report
     const cell = column[index] ?? '';
     let result = parsed.get(cell);
     if (result === undefined) {
+      // Three capitals may be a club's code.
       const isEmpty = EMPTY.test(cell) && !/^[A-Z]{3}$/.test(cell);
       result = isEmpty ? null : v.safeParse(schema, cell, { abortEarly: true });
       parsed.set(cell, result);
@@ -122,6 +123,7 @@ export function readSheet(
   const used = [...columns].filter(([field]) => wanted.includes(field));
   const isUsed = (index: number): boolean => used.some(([, column]) => column === index);
   const rows = dataRows(table, kind, file, report);
+  if (table.rows.length === 0 && kind !== 'injuries') warn(report, { file }, 'It has no rows.');
   const sheet: Sheet = {
     source,
     part: table.part,
@@ -155,4 +157,14 @@ export function readSheet(
 
 export function noteRound({ summary }: Sheet, round: number): void {
   if (!summary.rounds.includes(round)) summary.rounds.push(round);
+}
+
+/** For a column that turns out to be of no use once its rows have been looked at. */
+export function ignoreColumn({ headers, entries, summary }: Sheet, field: Field): void {
+  const header = headers[field];
+  if (!header) return;
+  for (const entry of entries) delete entry[field];
+  delete headers[field];
+  summary.used = summary.used.filter((used) => used !== header);
+  summary.ignored = [header, ...summary.ignored];
 }

@@ -1,6 +1,5 @@
-import { unzipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
-import { CutShort, LIMITS, MEGABYTE, Unreadable } from './limits';
+import { sumBy } from 'es-toolkit';
+import { checkSize, CutShort, LIMITS, MEGABYTE, Unreadable } from './limits';
 import { gridTable, type Table } from './table';
 
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -14,22 +13,43 @@ function cellText(cell: unknown): string {
   return `${Math.floor((time - SPREADSHEET_EPOCH) / 3_600_000)}${iso.slice(13)}`;
 }
 
-function checkUnpackedSize(bytes: Buffer): void {
-  let total = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      total += originalSize;
-      return false;
+/** The reader fills in every cell up to the farthest one, so a tiny file could exhaust the memory. */
+function cellsSpanned(xml: string): number {
+  let [rows, columns] = [0, 0];
+  for (const [tag, letters = '', row] of xml.matchAll(
+    /<(?:\w+:)?(?:c|row)\s[^<>]{0,500}?\br=["']([A-Z]*)(\d+)[^<>]{0,500}>/g,
+  )) {
+    rows = Math.max(rows, Number(row));
+    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+    if (!tag.endsWith('/>')) columns = Math.max(columns, column);
+  }
+  checkSize('columns', columns);
+  return rows * Math.max(columns, 1);
+}
+
+async function checkExtent(bytes: Buffer): Promise<void> {
+  const { strFromU8, unzipSync } = await import('fflate');
+  let size = 0;
+  const parts = unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      size += originalSize;
+      if (size > LIMITS.unpackedMegabytes * MEGABYTE)
+        throw new Unreadable(`It unpacks to more than ${LIMITS.unpackedMegabytes} MB.`);
+      return name.endsWith('.xml') && !name.endsWith('calcChain.xml');
     },
   });
-  if (total > LIMITS.unpackedMegabytes * MEGABYTE)
-    throw new Unreadable(`It unpacks to more than ${LIMITS.unpackedMegabytes} MB.`);
+  checkSize(
+    'cells',
+    sumBy(Object.values(parts), (part) => cellsSpanned(strFromU8(part))),
+  );
 }
 
 export async function workbookTables(bytes: Buffer): Promise<Table[]> {
+  // Loaded on demand, since most runs have no workbook.
+  const { default: readWorkbook } = await import('read-excel-file/node');
   let sheets;
   try {
-    checkUnpackedSize(bytes);
+    await checkExtent(bytes);
     sheets = await readWorkbook(bytes);
   } catch (error) {
     if (error instanceof Unreadable) throw error;
