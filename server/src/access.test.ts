@@ -47,6 +47,7 @@ async function busyManager(productId) {
   })) {
     expect([route, (await server.call(route, { as, ...options })).status]).toEqual([route, 200]);
   }
+  await server.standIns.courier.deliverWaiting();
   const { transactionId } = server.standIns.stores.subscriptions.at(-1).current;
   const traces = new RegExp([id, email, draftId, name, transactionId].join('|'));
   return { ...as, purchase, draftId, name, traces };

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { cleanUp } from './clean-up';
+import { connect } from './db/connection';
 import { migrate } from './db/migrate';
 import { exitWith } from './exit';
 import { withoutSecrets } from './http/logging';
@@ -15,13 +16,15 @@ const OPTIONAL_PARTS = [
 ] as const;
 
 /** Longer than the Optimizer may take. */
-const SHUTDOWN_MS = 15_000;
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
-async function serve(): Promise<void> {
+async function runServer(): Promise<void> {
   const settings = readSettings(ServerSettings, process.env);
   const services = releaseServices(settings);
   const { db, now, monitor } = services;
-  await migrate(db);
+  // Migrations and clean-up scan whole tables, so they run without the requests' timeouts.
+  const maintenanceDb = connect(settings.DATABASE_URL);
+  await migrate(maintenanceDb);
   const app = await buildServer(services);
   for (const [part, name] of OPTIONAL_PARTS) {
     if (!services[part]) app.log.warn(`${name} is off, since it has no settings`);
@@ -37,25 +40,25 @@ async function serve(): Promise<void> {
   const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
   await app.listen({ host: settings.HOST, port: settings.PORT });
 
-  const tidy = (): Promise<void> =>
-    cleanUp(db, now()).then(
+  const runCleanUp = (): Promise<void> =>
+    cleanUp(maintenanceDb, now()).then(
       (deleted) => app.log.info({ deleted }, 'cleaned up'),
       (err: unknown) => app.log.warn({ err }, 'clean-up failed'),
     );
-  let tidying = tidy();
-  const hourly = setInterval(() => (tidying = tidy()), millisecondsInHour);
+  let lastCleanUp = runCleanUp();
+  const cleanUpTimer = setInterval(() => (lastCleanUp = runCleanUp()), millisecondsInHour);
 
   app.log.info({ signal: await stopped }, 'stopping');
-  clearInterval(hourly);
+  clearInterval(cleanUpTimer);
   setTimeout(() => {
     app.log.error('stopped with requests unanswered');
     process.exit(1);
-  }, SHUTDOWN_MS).unref();
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   // A kept-alive connection whose request was under way would otherwise hold the server open.
   setInterval(() => app.server.closeIdleConnections(), 100).unref();
-  await Promise.all([app.close(), tidying]);
-  await Promise.all([db.destroy(), monitor?.close()]);
+  await Promise.all([app.close(), lastCleanUp]);
+  await Promise.all([db.destroy(), maintenanceDb.destroy(), monitor?.close()]);
   app.log.info('stopped');
 }
 
-serve().catch(exitWith);
+runServer().catch(exitWith);

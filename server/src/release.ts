@@ -8,11 +8,14 @@ import { connect } from './db/connection';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
+/** Shorter than the app's request timeout, so that the app receives the 503. */
+const DATABASE_TIMEOUT_MS = 5000;
+
 /** The real clock and the real outside services, as far as the settings name them. */
 export function releaseServices(settings: Settings): Services {
   const { now } = Date;
   const services: Services = {
-    db: connect(settings.DATABASE_URL),
+    db: connect(settings.DATABASE_URL, DATABASE_TIMEOUT_MS),
     now,
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,

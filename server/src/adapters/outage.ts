@@ -1,7 +1,7 @@
 import { Refused } from '@fba/core/api/refusals';
 import { createRemoteJWKSet, errors, type JWTVerifyGetKey } from 'jose';
 
-/** Shorter than the app's patience, so that the manager reads our answer and not a time-out. */
+/** Shorter than the app's request timeout, so that the app receives the 503. */
 export const TIMEOUT_MS = 5000;
 
 /** Another party has failed. The manager is told who, and the cause goes to the log. */

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
@@ -9,12 +11,32 @@ export type Tables = AccountTables & LeagueTables & LineupTables;
 /** A connection pool, or a transaction on one. */
 export type Database = Kysely<Tables>;
 
-export function connect(url: string): Database {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
+/**
+ * When a host or the network fails without closing a connection, TCP takes minutes to hours to
+ * notice. With these options PostgreSQL releases that connection's locks after `timeoutMs`, and the
+ * pool discards its socket soon after.
+ */
+const getTimeoutOptions = (timeoutMs: number): pg.PoolConfig => ({
+  statement_timeout: timeoutMs,
+  idle_in_transaction_session_timeout: timeoutMs,
+  // Shorter than the socket timeout, so that only a connection in use can reach that.
+  idleTimeoutMillis: timeoutMs,
+  stream() {
+    const socket = new Socket();
+    return socket.setTimeout(1.2 * timeoutMs, () => socket.destroy());
+  },
+});
+
+/** Without `timeoutMs`, as for imports and migrations, statements and transactions are unlimited. */
+export function connect(url: string, timeoutMs?: number): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    ...(timeoutMs && getTimeoutOptions(timeoutMs)),
+  });
   // A dropped connection fails the query that holds it, and the pool opens a new one. Without
   // these listeners, pg's error event would end the process.
-  const ignore = (): void => {};
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  pool.on('error', noop).on('connect', (client) => client.on('error', noop));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
