@@ -1,6 +1,6 @@
 const node = {
   testEnvironment: 'node',
-  transform: { '\\.m?[jt]s$': ['@swc/jest', { module: { type: 'commonjs' } }] },
+  transform: { '\\.m?[jt]sx?$': ['@swc/jest', { module: { type: 'commonjs' } }] },
   // These ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(jose|uuid|arktype|arkregex|@ark|d3-random)/)'],
   // Looking up a global is slow inside jest's sandbox, and the model and the search do it a lot.
@@ -15,5 +15,6 @@ export default {
     { ...node, displayName: 'core', roots: ['<rootDir>/core'] },
     { ...node, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev/src'] },
     { ...node, displayName: 'billing', roots: ['<rootDir>/billing'] },
+    { ...node, displayName: 'app', roots: ['<rootDir>/app'], testMatch: ['**/*.test.ts'] },
   ],
 };

@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
@@ -11,6 +12,8 @@ import { RuntimeContext, useDevice, useRuntime } from './data/runtime-context';
 import { SeasonProvider } from './data/season';
 import { keepFresh, Upkeep } from './data/upkeep';
 import { Navigation } from './navigation/navigation';
+import { newId } from './platform/ids';
+import { createMonitoring } from './platform/monitoring';
 import type { AppServices } from './platform/services';
 import { Crashed, Frame, Starting } from './ui/frame';
 import { SheetHost } from './ui/sheet';
@@ -41,10 +44,11 @@ function Launch({ services }: { services: AppServices }): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
   const [runtime, setRuntime] = useState<Runtime>();
   const { showBoundary } = useErrorBoundary();
-  useEffect(
-    () => void openRuntime(services).then(setRuntime, showBoundary),
-    [services, showBoundary],
-  );
+  useEffect(() => {
+    const monitoring = createMonitoring(services.sentryDsn);
+    const deviceApis = { storage: AsyncStorage, monitoring, newId, getDeviceTime: Date.now };
+    openRuntime(services, deviceApis).then(setRuntime, showBoundary);
+  }, [services, showBoundary]);
   if (!runtime || !(fontsLoaded || fontError)) return null;
   return (
     <RuntimeContext value={runtime}>

@@ -24,6 +24,7 @@ export const browserServices: Pick<
       const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
       Object.assign(document.createElement('a'), { href, download }).click();
     },
+    deleteFiles: async () => {},
   },
   watchNetwork(listener) {
     const watching = new AbortController();

@@ -3,7 +3,7 @@ import { SERVER_TIME_HEADER, type Route } from '@fba/core/api/route';
 import { routes } from '@fba/core/api/routes';
 import type { OutputOf, ParamsOf, RequestOf, RouteName } from '@fba/core/api/routes';
 
-const TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** No answer came from our server: no network, a time-out, or something else in its place. */
 export class Unreachable extends Error {
@@ -27,11 +27,13 @@ export type Call = <Name extends RouteName>(
 
 interface ClientOptions {
   apiUrl: string;
-  /** Told of every answer, with the server's time, and with null of every failure to get one. */
-  onContact: (serverTime: number | null) => void;
+  /** Called for each response of the API, which read `serverTime` within the last `durationMs`. */
+  onResponse: (serverTime: number, durationMs: number) => void;
+  /** Called for each request that rejects with `Unreachable`. */
+  onUnreachable: () => void;
 }
 
-export function createClient({ apiUrl, onContact }: ClientOptions): Call {
+export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOptions): Call {
   return async (name, { params, input, idempotencyKey, token } = {}) => {
     const { method, path, access, output }: Route = routes[name];
     const inQuery = method === 'GET' || method === 'DELETE';
@@ -47,19 +49,23 @@ export function createClient({ apiUrl, onContact }: ClientOptions): Call {
       ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
     };
 
-    const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), TIMEOUT_MS);
-    const answer = await fetch(url, { method, headers, body, signal: patience.signal })
+    const startTime = performance.now();
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const result = await fetch(url, { method, headers, body, signal: controller.signal })
       .then(async (response) => ({ response, json: (await response.json()) as unknown }))
       .catch(() => undefined)
-      .finally(() => clearTimeout(timer));
+      .finally(() => clearTimeout(timeout));
 
-    // A hotspot's login page or a proxy's error lacks the time header, and must not pass for our word.
-    const serverTime = Number(answer?.response.headers.get(SERVER_TIME_HEADER)) || null;
-    onContact(serverTime);
-    if (!answer || serverTime === null) throw new Unreachable();
-    if (answer.response.ok) return output.assert(answer.json) as never;
-    const { code, message } = RefusalBody.assert(answer.json);
+    // A response without the time header comes from a captive portal or a proxy, not from the API.
+    const serverTime = Number(result?.response.headers.get(SERVER_TIME_HEADER));
+    if (!result || !serverTime) {
+      onUnreachable();
+      throw new Unreachable();
+    }
+    onResponse(serverTime, performance.now() - startTime);
+    if (result.response.ok) return output.assert(result.json) as never;
+    const { code, message } = RefusalBody.assert(result.json);
     throw new Refused(code as RefusalCode, message);
   };
 }

@@ -11,23 +11,27 @@ export const subscriptionKey = (userId: string | undefined): unknown[] => [
 ];
 
 /**
- * Hands a purchase to the server, and tells the store only once the server has settled it. Until
- * then the store offers it again, so one made while our server is down is delivered later.
+ * Sends the receipt to the server, and finishes the store's transaction only after the server's
+ * verdict. The store keeps an unfinished purchase, so one made during an outage is delivered later.
  */
-export async function deliver(
+export async function deliverPurchase(
   session: Session,
   queries: QueryClient,
   purchase: StorePurchase,
 ): Promise<SubscriptionStatus> {
   const { store, receipt } = purchase;
+  // If `finish` fails, the next sync delivers the purchase again, which is idempotent.
+  const finishPurchase = (): Promise<void> => purchase.finish().catch(() => undefined);
   try {
     const status = await session.call('verifyPurchase', { input: { store, receipt } });
-    queries.setQueryData(subscriptionKey(status.user.id), status);
-    await session.remember(status.user);
-    await purchase.finish();
+    const queryKey = subscriptionKey(status.user.id);
+    await queries.cancelQueries({ queryKey });
+    queries.setQueryData(queryKey, status);
+    await session.updateUser(async () => status.user);
+    await finishPurchase();
     return status;
   } catch (error) {
-    if (isRefusal(error, 'purchase-ended')) await purchase.finish();
+    if (isRefusal(error, 'purchase-ended')) await finishPurchase();
     throw error;
   }
 }

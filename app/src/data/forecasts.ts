@@ -4,11 +4,17 @@ import { routes, type OutputOf } from '@fba/core/api/routes';
 import { byEntity, type Projections } from '@fba/core/rules/outlook';
 import { includesTier } from '@fba/core/rules/plans';
 import { projectionsPending } from '@fba/core/rules/rounds';
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { isRefusal } from './client';
 import { KEPT_OFFLINE } from './query-cache';
 import { useRuntime, useSession, useTier } from './runtime-context';
 import { useSeason } from './season';
+import type { Session } from './session';
 
 /** Paid data, in each of the states that a screen must show. */
 export type Premium<Data> =
@@ -21,10 +27,25 @@ export type Premium<Data> =
     ));
 
 type PremiumRoute = 'projections' | 'insights' | 'coachAnalytics';
-type PremiumKey = [
-  'premium',
-  { userId?: string; name: PremiumRoute; seasonId: string; round?: number },
-];
+interface PremiumScope<Name extends PremiumRoute = PremiumRoute> {
+  userId?: string;
+  name: Name;
+  seasonId: string;
+  round?: number;
+}
+type PremiumKey = ['premium', PremiumScope];
+
+export function createPremiumQuery<Name extends PremiumRoute>(
+  session: Session,
+  scope: PremiumScope<Name>,
+): UseQueryOptions<OutputOf<Name>> {
+  const params = { round: String(scope.round) };
+  return {
+    queryKey: ['premium', scope] satisfies PremiumKey,
+    queryFn: () => session.call<PremiumRoute>(scope.name, { params }) as Promise<OutputOf<Name>>,
+    ...KEPT_OFFLINE,
+  };
+}
 
 function usePremium<Name extends PremiumRoute, Data>(
   name: Name,
@@ -39,16 +60,14 @@ function usePremium<Name extends PremiumRoute, Data>(
   const before = league.rounds.find(({ number }) => number + 1 === round);
   const due = !before || before.state === 'processed';
   const { data, error, refetch } = useQuery({
-    queryKey: ['premium', { userId, name, seasonId: league.season.id, round }] satisfies PremiumKey,
-    queryFn: () =>
-      session.call<PremiumRoute>(name, { params: { round: String(round) } }) as Promise<
-        OutputOf<Name>
-      >,
-    enabled: allowed && due && round !== undefined,
+    ...createPremiumQuery(session, { userId, name, seasonId: league.season.id, round }),
+    // The server would answer with the real season's forecasts, which must not join the sample.
+    enabled: allowed && due && round !== undefined && !league.sample,
     select,
-    ...KEPT_OFFLINE,
   });
   if (!allowed) return { status: 'locked', needs };
+  if (league.sample)
+    return { status: 'pending', message: 'Forecasts arrive once the real season has loaded' };
   if (round === undefined)
     return { status: 'pending', message: 'No round is open, so there is nothing to forecast' };
   if (data) return { status: 'ready', data };

@@ -70,10 +70,11 @@ const savedOf = (lineups: Lineup[]): SavedLineup[] =>
     source === 'locked' || source === 'carried' ? [] : { ...saved, ...(bankEntered && { bank }) },
   );
 
-/** An edit is never older than what its author had seen, whatever the phone's clock says. */
-function stamped(change: Change, lineups: SavedLineup[], now: number): Edit {
-  const seen = lineups.map((lineup) => Date.parse(lineup.updatedAt));
-  const updatedAt = new Date(Math.max(now, ...seen)).toISOString();
+/** `updatedAt` is at least that of every confirmed lineup and queued edit, even if `now` is wrong. */
+function createEdit(change: Change, { confirmed, queue }: OutboxState, now: number): Edit {
+  const queuedWrites = queue.map(({ edit }) => (edit.type === 'save' ? edit.lineup : edit));
+  const timestamps = [...confirmed, ...queuedWrites].map((write) => Date.parse(write.updatedAt));
+  const updatedAt = new Date(Math.max(now, ...timestamps)).toISOString();
   return 'save' in change
     ? { type: 'save', lineup: { ...change.save, updatedAt } }
     : { type: 'delete', id: change.delete, updatedAt };
@@ -154,7 +155,7 @@ export async function openOutbox({
     async submit(change, context, settles) {
       await state.update((current) => {
         const lineups = shownLineups(current);
-        const edit = stamped(change, lineups, now());
+        const edit = createEdit(change, current, now());
         const refusal = refuseEdit({ ...context, lineups, now: now() }, edit);
         if (refusal) throw new Refused(refusal.code, refusal.message);
         return {

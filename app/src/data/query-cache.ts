@@ -8,13 +8,26 @@ import {
 import { keysUnder, storageKey, type Storage } from './stored';
 
 type StoredQuery = DehydratedState['queries'][number];
+type ErrorListener = (error: unknown) => void;
 
 /**
  * Keeps each query in an entry of its own, since Android can't read back one of over 2 MB, and
  * writes an entry only when its data has changed.
  */
-function entryPerQuery(storage: Storage): Persister {
+function createPersister(storage: Storage, onWriteError: ErrorListener): Persister {
   const written = new Map<string, unknown>();
+
+  async function writeQuery(key: string, query: StoredQuery): Promise<void> {
+    written.set(key, query.state.data);
+    try {
+      await storage.setItem(key, JSON.stringify(query));
+    } catch (error) {
+      // The next change of the cache writes this entry again.
+      if (written.has(key)) written.set(key, undefined);
+      throw error;
+    }
+  }
+
   return {
     async persistClient({ clientState }) {
       const kept = new Map(
@@ -23,9 +36,10 @@ function entryPerQuery(storage: Storage): Persister {
       const gone = [...written.keys()].filter((key) => !kept.has(key));
       const changed = [...kept].filter(([key, query]) => written.get(key) !== query.state.data);
       for (const key of gone) written.delete(key);
-      for (const [key, query] of changed) written.set(key, query.state.data);
-      if (gone.length > 0) await storage.multiRemove(gone);
-      await Promise.all(changed.map(([key, query]) => storage.setItem(key, JSON.stringify(query))));
+      await Promise.all([
+        gone.length > 0 && storage.multiRemove(gone),
+        ...changed.map(([key, query]) => writeQuery(key, query)),
+      ]).catch(onWriteError);
     },
     async restoreClient() {
       const read = async (key: string): Promise<StoredQuery> => {
@@ -50,7 +64,10 @@ function entryPerQuery(storage: Storage): Persister {
 /** Options of a query that stays readable offline, for however long. */
 export const KEPT_OFFLINE = { gcTime: Infinity, meta: { keptOffline: true } };
 
-export async function openQueryCache(storage: Storage): Promise<QueryClient> {
+export async function openQueryCache(
+  storage: Storage,
+  onWriteError: ErrorListener,
+): Promise<QueryClient> {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -66,7 +83,7 @@ export async function openQueryCache(storage: Storage): Promise<QueryClient> {
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
-  const persister = entryPerQuery(storage);
+  const persister = createPersister(storage, onWriteError);
   // A cache that can't be read is discarded and fetched again.
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
     () => undefined,

@@ -1,19 +1,23 @@
-import type { UsageEvent } from '@fba/core/api/accounts';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { UsageEvent, User } from '@fba/core/api/accounts';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { newId } from '../platform/ids';
-import { createMonitoring, type Monitoring } from '../platform/monitoring';
+import type { Monitoring } from '../platform/monitoring';
 import type { AppServices } from '../platform/services';
 import { createClient } from './client';
-import { deliver } from './delivery';
+import { createServerClock, type ServerClock } from './clock';
+import { deliverPurchase } from './delivery';
 import { NEW_DEVICE, type Device } from './device';
 import { openQueryCache } from './query-cache';
 import { openSession, type Session } from './session';
-import { openStored, storageKey, type Stored } from './stored';
+import { openStored, storageKey, type Storage, type Stored } from './stored';
 
-/** A smaller difference from the known offset is the network's delay, not the clock's. */
-const CLOCK_TOLERANCE_MS = 2000;
+/** The device APIs of the data layer, which imports no native module and so also runs in Node. */
+export interface DeviceApis {
+  storage: Storage;
+  monitoring: Monitoring;
+  newId(): string;
+  getDeviceTime(): number;
+}
 
 /** Everything that lives as long as the app does. */
 export interface Runtime {
@@ -22,8 +26,7 @@ export interface Runtime {
   session: Session;
   queries: QueryClient;
   monitoring: Monitoring;
-  /** The server's time, and a store of it that screens can follow. */
-  clock: { now(): number; ticks: StoreApi<number> };
+  clock: ServerClock;
   /** Whether the last news, from the network or from a call, was that the server can be reached. */
   online: StoreApi<boolean>;
   /** Sends the account's edits, consent and purchases, and fetches its state. It never rejects. */
@@ -35,56 +38,65 @@ export interface Runtime {
   count(event: UsageEvent): void;
 }
 
-export async function openRuntime(services: AppServices): Promise<Runtime> {
+export async function openRuntime(
+  services: AppServices,
+  { storage, monitoring, newId, getDeviceTime }: DeviceApis,
+): Promise<Runtime> {
   const [device, queries] = await Promise.all([
-    openStored(AsyncStorage, storageKey('device'), NEW_DEVICE),
-    openQueryCache(AsyncStorage),
+    openStored(storage, storageKey('device'), NEW_DEVICE),
+    openQueryCache(storage, monitoring.report),
   ]);
-  const now = (): number => Date.now() + device.getState().clockOffset;
-  const ticks = createStore(now);
+  const clock = createServerClock(device, getDeviceTime);
   const online = createStore<boolean>(() => true);
   const client = createClient({
     apiUrl: services.apiUrl,
-    onContact(serverTime) {
-      online.setState(serverTime !== null);
-      if (serverTime === null || Math.abs(serverTime - now()) < CLOCK_TOLERANCE_MS) return;
-      const clockOffset = serverTime - Date.now();
-      void device.update(() => ({ clockOffset }));
+    onResponse(serverTime, durationMs) {
+      clock.synchronize(serverTime, durationMs).catch(monitoring.report);
+      online.setState(true);
     },
+    onUnreachable: () => online.setState(false),
   });
-  const session = await openSession({
-    client,
-    storage: AsyncStorage,
-    secrets: services.secrets,
-    device,
-    now,
-    newId,
-  });
+  const { secrets } = services;
+  const session = await openSession({ client, storage, secrets, device, now: clock.now, newId });
+  let activeRefreshCount = 0;
 
-  const monitoring = createMonitoring(services.sentryDsn);
   monitoring.setConsent(device.getState().consent);
-  device.subscribe(({ consent }) => {
-    monitoring.setConsent(consent);
-    ticks.setState(now());
+  device.subscribe(({ consent }) => monitoring.setConsent(consent));
+  online.subscribe((isOnline) => {
+    if (isOnline && activeRefreshCount === 0) void refresh();
   });
-  session.state.subscribe(({ user }, before) => {
-    if (before.user && user?.id !== before.user.id)
-      queries.removeQueries({ queryKey: ['account', before.user.id] });
+  session.state.subscribe(({ user }, previous) => {
+    if (!previous.user || user?.id === previous.user.id) return;
+    queries.removeQueries({ queryKey: ['account', previous.user.id] });
+    queries.removeQueries({ queryKey: ['premium'] });
+    services.sharing.deleteFiles().catch(monitoring.report);
   });
 
-  async function syncUser(): Promise<void> {
+  function fetchUser(): Promise<User> {
     const { consent, consentUnsent } = device.getState();
-    const user = consentUnsent
+    return consentUnsent
       ? session.call('setConsent', { input: { analyticsConsent: consent } })
       : session.call('me');
-    await session.remember(await user);
+  }
+
+  async function syncUser(): Promise<void> {
+    await session.updateUser(fetchUser);
     const undelivered = await services.purchases.undelivered();
-    await Promise.all(undelivered.map((purchase) => deliver(session, queries, purchase)));
+    await Promise.all(undelivered.map((purchase) => deliverPurchase(session, queries, purchase)));
   }
 
   async function syncAccount(): Promise<void> {
     const { token, outbox } = session.state.getState();
     if (token) await Promise.allSettled([outbox?.sync(), syncUser()]);
+  }
+
+  async function refresh(): Promise<void> {
+    activeRefreshCount++;
+    await Promise.all([
+      syncAccount(),
+      queries.invalidateQueries(undefined, { cancelRefetch: false }),
+    ]);
+    activeRefreshCount--;
   }
 
   return {
@@ -93,15 +105,10 @@ export async function openRuntime(services: AppServices): Promise<Runtime> {
     session,
     queries,
     monitoring,
-    clock: { now, ticks },
+    clock,
     online,
     syncAccount,
-    async refresh() {
-      await Promise.all([
-        syncAccount(),
-        queries.invalidateQueries(undefined, { cancelRefetch: false }),
-      ]);
-    },
+    refresh,
     async setConsent(consent) {
       await device.update(() => ({ consent, consentUnsent: true }));
       await syncAccount();

@@ -17,9 +17,10 @@ import {
 } from '@fba/core/rules/rounds';
 import type { Slot } from '@fba/core/rules/squad';
 import { sampleLeague } from '@fba/core/seed/sample-league';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { KEPT_OFFLINE } from './query-cache';
+import type { Runtime } from './runtime';
 import { useClock, useRuntime } from './runtime-context';
 
 export type Member = Player | Coach;
@@ -42,10 +43,12 @@ export interface Season {
   game(teamId: string, round: number): Game | undefined;
 }
 
-function indexSeason(
-  { league, history }: { league: League; history: History },
-  asOf: number,
-): Season {
+interface SeasonData {
+  league: League;
+  history: History;
+}
+
+function indexSeason({ league, history }: SeasonData, asOf: number): Season {
   const members = new Map([...league.players, ...league.coaches].map((one) => [one.id, one]));
   const teams = new Map(league.teams.map((team) => [team.id, team]));
   const games = new Map<string, Game>();
@@ -75,16 +78,12 @@ const SeasonContext = createContext(indexSeason(SAMPLE, 0));
 
 export const useSeason = (): Season => use(SeasonContext);
 
-/** Shows `loading` until the first answer or failure; with nothing cached, a failure shows the sample. */
-export function SeasonProvider({
-  loading,
-  children,
-}: {
-  loading: ReactElement;
-  children: ReactNode;
-}): ReactElement {
-  const { session, device, clock } = useRuntime();
-  const { data, errorUpdateCount } = useQuery({
+export function createSeasonQuery({
+  session,
+  device,
+  clock,
+}: Runtime): UseQueryOptions<SeasonData> {
+  return {
     queryKey: ['season'],
     async queryFn() {
       const [league, history] = await Promise.all([
@@ -97,7 +96,18 @@ export function SeasonProvider({
       return { league, history };
     },
     ...KEPT_OFFLINE,
-  });
+  };
+}
+
+/** Shows `loading` until the first answer or failure; with nothing cached, a failure shows the sample. */
+export function SeasonProvider({
+  loading,
+  children,
+}: {
+  loading: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  const { data, errorUpdateCount } = useQuery(createSeasonQuery(useRuntime()));
   const loaded = data ?? SAMPLE;
   const deadline = useClock((now) =>
     loaded.league.rounds.reduce((latest, round) => {

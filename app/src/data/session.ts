@@ -2,6 +2,7 @@ import type { SignedIn, User } from '@fba/core/api/accounts';
 import { Refused } from '@fba/core/api/refusals';
 import { routes } from '@fba/core/api/routes';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { limitAsync } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SecretStore } from '../platform/services';
 import { isRefusal, type Call } from './client';
@@ -24,8 +25,8 @@ export interface Session {
   /** Calls the server as whoever is signed in. */
   call: Call;
   signIn(signedIn: SignedIn): Promise<void>;
-  /** Keeps a newer copy of the signed-in account. */
-  remember(user: User): Promise<void>;
+  /** Stores the result of `fetchUser`. Calls run serially, so no stale response overwrites a newer one. */
+  updateUser(fetchUser: () => Promise<User>): Promise<void>;
   /** Clears the account from the phone, but for edits that the server doesn't have yet. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -106,6 +107,18 @@ export async function openSession({
     await storage.multiRemove(await keysUnder(storage, 'account', user.id));
   }
 
+  async function updateUser(fetchUser: () => Promise<User>): Promise<void> {
+    const fetched = await fetchUser();
+    if (state.getState().user?.id !== fetched.id) return;
+    const user = replaceEqualDeep(state.getState().user, fetched);
+    state.setState({ user });
+    await device.update(({ consent, consentUnsent }) =>
+      consentUnsent
+        ? { user, consentUnsent: consent !== user.analyticsConsent }
+        : { user, consent: consent && user.analyticsConsent },
+    );
+  }
+
   return {
     state,
     call,
@@ -129,16 +142,7 @@ export async function openSession({
       }));
       state.setState({ ...account, user, token: sessionToken });
     },
-    async remember(latest) {
-      if (state.getState().user?.id !== latest.id) return;
-      const user = replaceEqualDeep(state.getState().user, latest);
-      state.setState({ user });
-      await device.update(({ consent, consentUnsent }) =>
-        consentUnsent
-          ? { user, consentUnsent: consent !== user.analyticsConsent }
-          : { user, consent: consent && user.analyticsConsent },
-      );
-    },
+    updateUser: limitAsync(updateUser, 1),
     async signOut() {
       // Offline, the token is gone from the phone all the same, and its row expires unused.
       call('signOut').catch(() => undefined);

@@ -1,4 +1,6 @@
+import { limitAsync } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /** The part of AsyncStorage that the app uses. */
 export interface Storage {
@@ -30,17 +32,12 @@ export async function openStored<Value extends object>(
 ): Promise<Stored<Value>> {
   const saved = JSON.parse((await storage.getItem(key)) ?? '{}') as Partial<Value>;
   const { setState, ...store } = createStore<Value>(() => ({ ...initial, ...saved }));
-  let turn: Promise<unknown> = Promise.resolve();
-  return {
-    ...store,
-    update(change) {
-      const written = turn.then(async () => {
-        const next = { ...store.getState(), ...change(store.getState()) };
-        await storage.setItem(key, JSON.stringify(next));
-        setState(next, true);
-      });
-      turn = written.catch(() => undefined);
-      return written;
-    },
+  const update: Stored<Value>['update'] = async (change) => {
+    const current = store.getState();
+    const next = { ...current, ...change(current) };
+    if (shallow(current, next)) return;
+    await storage.setItem(key, JSON.stringify(next));
+    setState(next, true);
   };
+  return { ...store, update: limitAsync(update, 1) };
 }

@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { deliver } from './delivery';
+import { moment } from '../ui/format';
+import { deliverPurchase } from './delivery';
 import { prunePremium } from './forecasts';
 import type { Runtime } from './runtime';
 import { useDevice, useRuntime, useSession, useTier } from './runtime-context';
 import { useSeason } from './season';
 
-const REFRESH_MS = 5 * 60_000;
+const MINUTE_MS = 60_000;
+const REFRESH_MS = 5 * MINUTE_MS;
 const OFFLINE_RETRY_MS = 15_000;
-const REMINDER_LEAD_MS = 2 * 60 * 60_000;
+const REMINDER_LEAD_MS = 120 * MINUTE_MS;
 
 /** Ticks the clock, and refreshes now and then, on return to the app, and when the server is back. */
 export function keepFresh({
@@ -22,7 +24,7 @@ export function keepFresh({
   count,
 }: Runtime): () => void {
   const timers = [
-    setInterval(() => clock.ticks.setState(clock.now()), 1000),
+    setInterval(clock.tick, 1000),
     setInterval(refresh, REFRESH_MS),
     setInterval(() => online.getState() || refresh(), OFFLINE_RETRY_MS),
   ];
@@ -32,7 +34,7 @@ export function keepFresh({
   );
   // A delivery that fails is tried again at the next sync.
   const stopPurchases = services.purchases.onPurchase((purchase) =>
-    deliver(session, queries, purchase).catch(() => undefined),
+    deliverPurchase(session, queries, purchase).catch(() => undefined),
   );
   void syncAccount();
   count('app-opened');
@@ -51,7 +53,7 @@ export function Upkeep(): null {
   const user = useSession((session) => session.user);
   const tier = useTier();
   const remind = useDevice(({ reminders }) => reminders);
-  const offset = useDevice(({ clockOffset }) => clockOffset);
+  const offsetMinutes = useDevice(({ clockOffset }) => Math.round(clockOffset / MINUTE_MS));
 
   useEffect(() => {
     prunePremium(queries, {
@@ -70,16 +72,17 @@ export function Upkeep(): null {
 
   useEffect(() => {
     const reminders = league.rounds
-      .filter((round) => remind && !hasStarted(round))
+      .filter((round) => remind && !league.sample && !hasStarted(round))
       .map(({ number, deadline }) => ({
-        at: new Date(Date.parse(deadline) - offset - REMINDER_LEAD_MS),
-        title: `Round ${number} locks in two hours`,
+        at: new Date(Date.parse(deadline) - offsetMinutes * MINUTE_MS - REMINDER_LEAD_MS),
+        // Android may deliver it late, so the text gives the deadline and not the time left.
+        title: `Round ${number} locks ${moment(deadline)}`,
         body: 'Check the injury list, your trades and your captain.',
       }));
     services.reminders
       .schedule(reminders.filter(({ at }) => at.getTime() > Date.now()))
       .catch(monitoring.report);
-  }, [services, monitoring, league.rounds, hasStarted, remind, offset]);
+  }, [services, monitoring, league.rounds, league.sample, hasStarted, remind, offsetMinutes]);
 
   return null;
 }

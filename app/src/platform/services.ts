@@ -31,6 +31,8 @@ export interface Reminders {
 export interface Sharing {
   text(message: string): Promise<void>;
   file(name: string, json: string): Promise<void>;
+  /** Deletes what `file` wrote, which the receiving app may read after the share sheet has closed. */
+  deleteFiles(): Promise<void>;
 }
 
 /** What an entry point hands to the app. */

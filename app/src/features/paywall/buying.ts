@@ -2,7 +2,7 @@ import { PRODUCTS, type ProductId, type SubscriptionStatus } from '@fba/core/api
 import { TIER_NAMES } from '@fba/core/rules/plans';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { isFinal } from '../../data/client';
-import { deliver } from '../../data/delivery';
+import { deliverPurchase } from '../../data/delivery';
 import { useRuntime } from '../../data/runtime-context';
 
 const DELIVERED_LATER =
@@ -39,16 +39,18 @@ export function useBuying(): UseMutationResult<Ending, Error, ProductId | 'resto
         done: false,
         message: 'The store is waiting for the payment. Your plan starts as soon as it is through.',
       };
-    const status = await deliver(session, queries, outcome.purchase).catch((error: unknown) => {
-      if (isFinal(error)) throw error;
-    });
+    const status = await deliverPurchase(session, queries, outcome.purchase).catch(
+      (error: unknown) => {
+        if (isFinal(error)) throw error;
+      },
+    );
     return status ? welcome(status, productId) : { done: false, message: DELIVERED_LATER };
   }
 
   async function restore(): Promise<Ending> {
     let status: SubscriptionStatus | undefined;
     for (const purchase of await services.purchases.restore())
-      status = await deliver(session, queries, purchase);
+      status = await deliverPurchase(session, queries, purchase);
     return status?.plan
       ? welcome(status)
       : { done: false, message: 'This store account has no running subscription.' };
