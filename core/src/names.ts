@@ -16,7 +16,7 @@ export const foldName = (name: string): string =>
   name
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\p{M}'’`´]/gu, '')
+    .replace(/[\p{M}'‘’ʼ`´]/gu, '')
     .replace(/[ıđðłøßæœþ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

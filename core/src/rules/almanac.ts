@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { Coach, History, League, MemberHistory, Player, Round } from '../api/league';
 import { toTenths } from './money';
 import type { Score } from './scoring';
@@ -23,7 +24,10 @@ export interface Almanac {
   league: League;
   round(id: string): Round | undefined;
   history(id: string): MemberHistory | undefined;
-  /** The latest prices carry forward to later rounds. */
+  /**
+   * The latest prices carry forward to later rounds. A round before the season's first price list
+   * gets that list's market, so that its team can still be recorded.
+   */
   market(round: number): Market;
   /** Undefined until it is known. */
   score(id: string, round: number): Score | undefined;
@@ -47,7 +51,6 @@ function listingOf(member: Player | Coach, history: MemberHistory, round: number
 export function createAlmanac(league: League, { members }: History): Almanac {
   const histories = new Map(members.map((member) => [member.id, member]));
   const rounds = new Map(league.rounds.map((round) => [round.id, round]));
-  const markets = new Map<number, Market>();
 
   const buildMarket = (round: number): Market => {
     const market = new Map<string, Listing>();
@@ -56,15 +59,18 @@ export function createAlmanac(league: League, { members }: History): Almanac {
       const listing = history && listingOf(member, history, round);
       if (listing) market.set(member.id, listing);
     }
-    markets.set(round, market);
     return market;
   };
+  const getMarket = memoize((round: number): Market => {
+    const market = buildMarket(round);
+    return market.size === 0 && round < league.season.currentRound ? getMarket(round + 1) : market;
+  });
 
   return {
     league,
     round: (id) => rounds.get(id),
     history: (id) => histories.get(id),
-    market: (round) => markets.get(round) ?? buildMarket(round),
+    market: getMarket,
     score(id, round) {
       const history = histories.get(id);
       const points = history?.points[round - 1] ?? null;

@@ -25,19 +25,22 @@ function settled(places: Place[], captainId: string | null): Board {
   return { places, captainId: starts ? captainId : null };
 }
 
-const PECKING_ORDER: Role[] = ['starter', 'sixthMan', 'bench'];
+const ROLES_BY_PRIORITY: Role[] = ['starter', 'sixthMan', 'bench'];
 
-/** Starts that formation with as few changes of role as it takes. */
+/** Applies `formation` with the fewest role changes. The captain is the last starter to be demoted. */
 export function withFormation({ places, captainId }: Board, formation: string): Board {
-  const open = parseFormation(formation);
-  const rank = ({ id, role }: Place): number =>
-    id !== null && id === captainId ? -1 : PECKING_ORDER.indexOf(role);
+  const vacancies = parseFormation(formation);
+  const getPriority = ({ id, role }: Place): number =>
+    id !== null && id === captainId ? -1 : ROLES_BY_PRIORITY.indexOf(role);
   const roles = new Map<Place, Role>();
-  let reserves = 0;
-  for (const place of [...places].sort((a, b) => rank(a) - rank(b))) {
+  const reserves: Place[] = [];
+  for (const place of [...places].sort((a, b) => getPriority(a) - getPriority(b))) {
     if (place.slot === 'coach') continue;
-    roles.set(place, open[place.slot]-- > 0 ? 'starter' : reserves++ === 0 ? 'sixthMan' : 'bench');
+    if (vacancies[place.slot]-- > 0) roles.set(place, 'starter');
+    else reserves.push(place);
   }
+  const sixthMan = reserves.find(({ role }) => role === 'sixthMan') ?? reserves[0];
+  for (const place of reserves) roles.set(place, place === sixthMan ? 'sixthMan' : 'bench');
   return settled(
     places.map((place) => ({ ...place, role: roles.get(place) ?? place.role })),
     captainId,
@@ -56,15 +59,15 @@ export function boardOf(rules: SeasonRules, market: Market, selection: Selection
   });
   const board = settled(places, selection.captainId);
   const formations = rules.bench?.formations;
-  if (!formations?.[0] || formations.includes(formationOf(board))) return board;
-  return withFormation(board, formations[0]);
+  const formation = formations?.find((name) => name === formationOf(board)) ?? formations?.[0];
+  return formation ? withFormation(board, formation) : board;
 }
 
 export function selectionOn({ places, captainId }: Board): Selection {
   const idsIn = (...roles: Role[]): string[] =>
     places.flatMap(({ id, role }) => (id !== null && roles.includes(role) ? id : []));
   return {
-    playerIds: idsIn(...PECKING_ORDER),
+    playerIds: idsIn(...ROLES_BY_PRIORITY),
     coachId: idsIn('coach')[0] ?? null,
     captainId,
     benchIds: idsIn('bench'),
