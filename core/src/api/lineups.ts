@@ -51,10 +51,13 @@ export type Lineup = typeof Lineup.infer;
 const LineupInput = SavedLineup.omit('id').merge({
   name: Name.default(''),
   state: State.default('saved'),
-  benchIds: EntityIds.default(() => []),
+  /** If omitted under bench rules, the roles follow the order of `playerIds`: starters first. */
+  'benchIds?': EntityIds,
   sixthManId: EntityId.or('null').default(null),
   sortOrder: SortOrder.default(0),
   'bank?': Bank.or('null'),
+  /** Lets a client send back a lineup that it read, without its derived `bank` counting as entered. */
+  'bankEntered?': 'boolean',
   'updatedAt?': Timestamp,
 });
 
