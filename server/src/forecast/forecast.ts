@@ -1,78 +1,89 @@
-import type { Projection } from '@fba/core/api/forecasts';
-import { toCredits } from '@fba/core/rules/money';
-import { nextPrice } from '@fba/core/rules/pricing';
-import { roundId } from '@fba/core/rules/rounds';
-import { clamp, round as roundTo } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import type { RoundForecast, RoundRow, SeasonData } from '../season/data';
-import { injuriesAt } from '../season/round-state';
-import { averageOf, scoresBefore } from './averages';
+import { createClubStates, type ClubState } from './club-states';
+import { analyzeCoach } from './coach-analytics';
+import { projectCoach } from './coaches';
+import { rateDefenses } from './defense';
+import { Model } from './model';
+import { getClubOutlook } from './outlook';
+import { listPlayedGames } from './played-games';
+import { forecastClubPlayers } from './players';
+import { createBaseProjection } from './projection';
+import { rateValues } from './ratings';
+import { createRosters, type Rosters } from './rosters';
+import { NO_FIXTURE, type RoundContext } from './round-context';
+import { createSeasonLog } from './season-log';
+import { trainOnGame } from './training';
 
-const PLAY_CHANCE = { fit: 0.95, doubtful: 0.42, out: 0 };
-
-function forecastRound(season: SeasonData, round: RoundRow): RoundForecast {
-  const { rules } = season;
-  const before = scoresBefore(season, round);
-  const prices = new Map(
-    season.prices.filter((row) => row.round <= round.number).map((row) => [row.entityId, row]),
-  );
-  const injuries = new Map(injuriesAt(season, round.number).map((one) => [one.playerId, one]));
-  const games = season.games.filter(
-    (one) => one.round === round.number && one.status !== 'cancelled',
-  );
-
-  const projections = [...season.players, ...season.coaches].flatMap((member): Projection[] => {
-    const price = prices.get(member.id);
-    if (!price) return [];
-    const kind = 'position' in member ? 'player' : 'coach';
-    const game = games.find((one) => [one.homeTeamId, one.awayTeamId].includes(price.teamId));
-    const idle =
-      round.number > (member.leftAfterRound ?? Infinity) || (!game && season.games.length > 0);
-    const fixture = idle ? 'none' : game?.status === 'moved' ? 'moved' : 'scheduled';
-    const scores = before.get(member.id) ?? [];
-    const breakEven = rules.pricing[kind].breakEven * toCredits(price.tenths);
-    const ifPlays = averageOf(fixture === 'moved' ? scores : [breakEven, breakEven, ...scores]);
-    const sure = fixture === 'moved' || kind === 'coach';
-    const chance = idle ? 0 : sure ? 1 : PLAY_CHANCE[injuries.get(member.id)?.status ?? 'fit'];
-    const expectedPoints = roundTo(chance * ifPlays, 1);
-    const stdDev =
-      fixture === 'scheduled' && chance > 0 ? roundTo(5 + Math.abs(ifPlays) / 4, 1) : 0;
-    const next =
-      fixture === 'scheduled'
-        ? nextPrice(rules, kind, price.tenths, chance > 0 ? ifPlays : null)
-        : price.tenths;
-    return [
-      {
-        entityId: member.id,
-        entityType: kind,
-        roundId: roundId(rules.id, round.number),
-        expectedPoints,
-        stdDev,
-        matchupDifficulty: 3,
-        valueRating: clamp(Math.round((50 * expectedPoints) / breakEven), 0, 100),
-        riskRating: Math.round((100 * stdDev) / (stdDev + Math.max(expectedPoints, 1))),
-        gameDay: idle ? null : (game?.gameDay ?? null),
-        fixture,
-        playProbability: chance,
-        minutes: null,
-        pointsIfPlays: roundTo(ifPlays, 1),
-        stdDevIfPlays: stdDev,
-        low: roundTo(expectedPoints - 1.28 * stdDev, 1),
-        high: roundTo(expectedPoints + 1.28 * stdDev, 1),
-        priceEstimate: toCredits(next),
-        scoreToRise: roundTo(breakEven, 1),
-        reasons: [{ label: 'His season so far', points: expectedPoints }],
-      },
-    ];
-  });
-  return { projections, defense: [], outlooks: [], absences: [], coaches: [] };
+function forecastRound(context: RoundContext, rosters: Rosters): RoundForecast {
+  const clubs = [...context.clubs.values()];
+  const players = rosters.listPlayers(context.round.number);
+  const coaches = rosters.listCoaches(context.round.number);
+  const clubForecasts = clubs.map((club) => forecastClubPlayers(context, club));
+  const departed = players
+    .filter(({ isActive, member }) => !isActive && member.position !== null)
+    .map((entry) => createBaseProjection(context, entry, 'player', NO_FIXTURE));
+  const playerProjections = [...clubForecasts.flatMap((club) => club.projections), ...departed];
+  const coachProjections = coaches.map((entry) => projectCoach(context, entry));
+  const projectionsByPlayer = new Map(playerProjections.map((row) => [row.entityId, row]));
+  return {
+    projections: [
+      ...rateValues(playerProjections, players),
+      ...rateValues(coachProjections, coaches),
+    ],
+    defense: rateDefenses(context),
+    outlooks: clubs.map((club) => getClubOutlook(context, club.teamId)),
+    absences: orderBy(
+      clubForecasts.flatMap((club) => club.absences),
+      ['extraPoints'],
+      ['desc'],
+    ),
+    coaches: coaches.map((entry) => analyzeCoach(context, entry, projectionsByPlayer)),
+  };
 }
 
-/** Forecasts rounds of the last of `seasons`, each from what was known at its deadline. */
+/**
+ * Trains `model` on a season's games in tip-off order, whichever round they belong to. It calls
+ * `onDeadline` for each round before any game that tipped off at or after that round's deadline.
+ */
+function trainOnSeason(
+  model: Model,
+  season: SeasonData,
+  rosters: Rosters,
+  onDeadline?: (round: RoundRow, clubs: Map<string, ClubState>) => void,
+): void {
+  const games = listPlayedGames(season);
+  const rounds = orderBy(season.rounds, ['deadline'], ['asc']);
+  model.startSeason(season.teams.map((team) => team.id));
+  let windowStart = -Infinity;
+  for (const [roundIndex, round] of rounds.entries()) {
+    model.updateCoefficients();
+    const clubs = createClubStates(model, season, rosters.listPlayers(round.number));
+    onDeadline?.(round, clubs);
+
+    const windowEnd = rounds[roundIndex + 1]?.deadline.getTime() ?? Infinity;
+    const inWindow = games.filter(({ tipOff }) => windowStart <= tipOff && tipOff < windowEnd);
+    for (const game of inWindow) trainOnGame(model, season, clubs, game);
+    windowStart = windowEnd;
+  }
+}
+
+/** Forecasts `roundNumbers` of the last of `seasons`, each from what was known at its deadline. */
 export function forecastRounds(
   seasons: SeasonData[],
-  rounds: number[],
+  roundNumbers: number[],
 ): Map<number, RoundForecast> {
+  const forecasts = new Map<number, RoundForecast>();
   const season = seasons.at(-1);
-  const wanted = season?.rounds.filter(({ number }) => rounds.includes(number)) ?? [];
-  return new Map(season && wanted.map((round) => [round.number, forecastRound(season, round)]));
+  if (!season) return forecasts;
+
+  const model = new Model();
+  for (const earlier of seasons.slice(0, -1)) trainOnSeason(model, earlier, createRosters(earlier));
+  const rosters = createRosters(season);
+  const log = createSeasonLog(season);
+  trainOnSeason(model, season, rosters, (round, clubs) => {
+    if (!roundNumbers.includes(round.number)) return;
+    forecasts.set(round.number, forecastRound({ model, season, round, clubs, log }, rosters));
+  });
+  return forecasts;
 }

@@ -8,7 +8,7 @@ import type { RoundForecast } from '../season/data';
 import type { Snapshot } from '../season/snapshot';
 import type { Context } from '../services';
 import { roundInsights } from './picks';
-import { trackRecord } from './track-record';
+import { buildTrackRecord } from './track-record';
 
 type ForecastRoute = keyof typeof forecastRoutes;
 
@@ -41,7 +41,7 @@ export function insightHandlers({ snapshot }: Context): Handlers<ForecastRoute> 
     async trackRecord() {
       const { season, forecast, once } = await snapshot();
       return once('trackRecord', async () => {
-        const rounds = season ? await trackRecord(season, forecast) : [];
+        const rounds = season ? await buildTrackRecord(season, forecast) : [];
         return new Prepared('trackRecord', { rounds });
       });
     },

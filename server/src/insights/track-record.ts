@@ -1,49 +1,51 @@
 import type { RoundRecord } from '@fba/core/api/forecasts';
-import { orderBy, round as roundTo } from 'es-toolkit';
-import { errorsOf, outcomesOf, shareInRange } from '../forecast/outcomes';
+import { orderBy } from 'es-toolkit';
+import { listOutcomes, measureCoverage, measureErrors, type Outcome } from '../forecast/outcomes';
+import { roundTo } from '../forecast/rounding';
+import { createSeasonLog } from '../forecast/season-log';
 import type { RoundRow, SeasonData } from '../season/data';
 import type { StoredForecast } from '../season/load';
-import type { Snapshot } from '../season/snapshot';
 
-const TOP = 5;
+const TOP_PLAYER_COUNT = 5;
 
 /**
- * It counts the players with a season average to be measured against. Those who were ruled out are
- * left aside: anyone can forecast their 0, and counting it would flatter the model.
+ * A player needs a season average to be measured against. One who was ruled out is excluded,
+ * because his certain 0 would understate the model's error.
  */
-function roundRecord(season: SeasonData, round: RoundRow, forecast: StoredForecast): RoundRecord[] {
-  const outcomes = outcomesOf(season, round, forecast.projections).filter(
-    ({ projection, earlier }) =>
-      projection.entityType === 'player' && projection.playProbability > 0 && earlier > 0,
-  );
-  if (outcomes.length === 0) return [];
-  const top = orderBy(outcomes, [({ projection }) => projection.expectedPoints], ['desc']);
-  return [
-    {
-      round: round.number,
-      afterwards: forecast.madeAt >= round.deadline,
-      players: outcomes.length,
-      error: roundTo(errorsOf(outcomes, ({ projection }) => projection.expectedPoints).mae, 2),
-      averageError: roundTo(errorsOf(outcomes, ({ average }) => average).mae, 2),
-      inRange: roundTo(shareInRange(outcomes), 3),
-      top: top.slice(0, TOP).map(({ projection, scored }) => ({
-        playerId: projection.entityId,
-        projected: projection.expectedPoints,
-        scored,
-      })),
-    },
-  ];
+const isCounted = ({ projection, earlierGameCount }: Outcome): boolean =>
+  projection.entityType === 'player' && projection.playProbability > 0 && earlierGameCount > 0;
+
+const getExpectedPoints = ({ projection }: Outcome): number => projection.expectedPoints;
+
+function summarizeRound(round: RoundRow, madeAt: Date, outcomes: Outcome[]): RoundRecord {
+  const topOutcomes = orderBy(outcomes, [getExpectedPoints], ['desc']).slice(0, TOP_PLAYER_COUNT);
+  return {
+    round: round.number,
+    afterwards: madeAt >= round.deadline,
+    players: outcomes.length,
+    error: roundTo(measureErrors(outcomes, getExpectedPoints).mae, 2),
+    averageError: roundTo(measureErrors(outcomes, ({ seasonAverage }) => seasonAverage).mae, 2),
+    inRange: roundTo(measureCoverage(outcomes), 3),
+    top: topOutcomes.map(({ projection, scored }) => ({
+      playerId: projection.entityId,
+      projected: projection.expectedPoints,
+      scored,
+    })),
+  };
 }
 
-/** The stored forecasts of the processed rounds against what happened, oldest first. */
-export async function trackRecord(
+/** The stored forecasts of the processed rounds against the real scores, oldest first. */
+export async function buildTrackRecord(
   season: SeasonData,
-  forecastOf: Snapshot['forecast'],
+  loadForecast: (round: number) => Promise<StoredForecast | undefined>,
 ): Promise<RoundRecord[]> {
+  const log = createSeasonLog(season);
   const records: RoundRecord[] = [];
   for (const round of season.rounds.filter(({ processed }) => processed)) {
-    const forecast = await forecastOf(round.number);
-    if (forecast) records.push(...roundRecord(season, round, forecast));
+    const forecast = await loadForecast(round.number);
+    if (!forecast) continue;
+    const outcomes = listOutcomes(season, log, round, forecast.projections).filter(isCounted);
+    if (outcomes.length > 0) records.push(summarizeRound(round, forecast.madeAt, outcomes));
   }
   return records;
 }

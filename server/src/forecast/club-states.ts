@@ -1,0 +1,158 @@
+import type { Position } from '@fba/core/api/fields';
+import { toCredits } from '@fba/core/rules/money';
+import { clamp, meanBy, sumBy } from 'es-toolkit';
+import { rowsById } from '../season/clubs';
+import type { PlayerRow, SeasonData } from '../season/data';
+import { estimatePresence, type AvailabilityInput } from './availability';
+import type { ClubForm } from './club-form';
+import type { MarginInput, Matchup, Venue } from './equations';
+import type { Model } from './model';
+import { getPosition, mapPositions, POSITIONS } from './positions';
+import type { RosterEntry } from './rosters';
+import type { RotationPlayer } from './rotation';
+
+/** A player at a round's deadline. */
+export interface PlayerState extends AvailabilityInput, RotationPlayer {
+  entry: RosterEntry<PlayerRow>;
+  playProbability: number;
+}
+
+/** A club's ratings at a round's deadline, each less the league's mean. */
+export interface ClubRatings {
+  strength: number;
+  /** The fantasy points a minute of the players who are expected to play. */
+  rosterRate: number;
+  pace: number;
+  allowedRates: Record<Position, number>;
+}
+
+export interface ClubState extends ClubRatings {
+  teamId: string;
+  name: string;
+  form: ClubForm;
+  players: PlayerState[];
+}
+
+export const AVERAGE_CLUB: ClubRatings = {
+  strength: 0,
+  rosterRate: 0,
+  pace: 0,
+  allowedRates: mapPositions(() => 0),
+};
+
+const MAX_PRICE_GAP = 8;
+/** The number of games after which a price counts for half. */
+const PRICE_FADE_GAMES = 8;
+
+function createPlayerState(
+  model: Model,
+  { rules }: SeasonData,
+  entry: RosterEntry<PlayerRow>,
+): PlayerState {
+  const { member, teamId, priceTenths, injuryStatus } = entry;
+  const pricePoints =
+    priceTenths === null ? null : rules.pricing.player.breakEven * toCredits(priceTenths);
+  const form = model.getPlayerForm(member.id);
+  if (form.seasonId !== rules.id || form.teamId !== teamId) {
+    form.startSpell(rules.id, teamId, pricePoints);
+  }
+  const gap = pricePoints === null ? 0 : pricePoints - form.usualMinutes * form.rate.mean;
+  const fade = PRICE_FADE_GAMES / (PRICE_FADE_GAMES + form.gameCount);
+  return {
+    entry,
+    form,
+    injuryStatus,
+    position: getPosition(member),
+    usualMinutes: form.usualMinutes,
+    priceGap: fade * clamp(gap, -MAX_PRICE_GAP, MAX_PRICE_GAP),
+    rivalCount: 0,
+    playProbability: estimatePresence(form, injuryStatus),
+  };
+}
+
+/** Replaces each first estimate of `playProbability` with one that counts his rivals for a place. */
+function refinePlayProbabilities(model: Model, teamMates: PlayerState[]): void {
+  const expectedCount = sumBy(teamMates, (player) => player.playProbability);
+  for (const player of teamMates) {
+    player.rivalCount = expectedCount - player.playProbability;
+    player.playProbability = model.availability.predictProbability(player);
+  }
+}
+
+/** The mean of the rates of `players`, weighted by expected minutes; null if there are none. */
+function getMeanRate(players: PlayerState[]): number | null {
+  let minutes = 0;
+  let points = 0;
+  for (const { playProbability, usualMinutes, form } of players) {
+    minutes += playProbability * usualMinutes;
+    points += playProbability * usualMinutes * form.rate.mean;
+  }
+  return minutes > 0 ? points / minutes : null;
+}
+
+function subtractLeagueMeans(clubs: ClubState[]): void {
+  const strength = meanBy(clubs, (club) => club.strength);
+  const pace = meanBy(clubs, (club) => club.pace);
+  const allowedRates = mapPositions((position) =>
+    meanBy(clubs, (club) => club.allowedRates[position]),
+  );
+  for (const club of clubs) {
+    club.strength -= strength;
+    club.pace -= pace;
+    for (const position of POSITIONS) club.allowedRates[position] -= allowedRates[position];
+  }
+}
+
+/** Every club by id. It starts a spell in `model` for each entry who is new to his season or club. */
+export function createClubStates(
+  model: Model,
+  season: SeasonData,
+  entries: RosterEntry<PlayerRow>[],
+): Map<string, ClubState> {
+  const allPlayers = entries
+    .filter((entry) => entry.isActive)
+    .map((entry) => createPlayerState(model, season, entry));
+  const playersByClub = rowsById(allPlayers, (player) => player.entry.teamId);
+  for (const players of playersByClub.values()) refinePlayProbabilities(model, players);
+
+  const leagueRate = getMeanRate(allPlayers) ?? 0;
+  const clubs = season.teams.map(({ id, name }): ClubState => {
+    const form = model.getClubForm(id);
+    const players = playersByClub.get(id) ?? [];
+    return {
+      teamId: id,
+      name,
+      form,
+      players,
+      strength: form.strength.mean,
+      rosterRate: (getMeanRate(players) ?? leagueRate) - leagueRate,
+      pace: form.pace.mean,
+      allowedRates: mapPositions((position) => form.getAllowedRate(position)),
+    };
+  });
+  subtractLeagueMeans(clubs);
+  return new Map(clubs.map((club) => [club.teamId, club]));
+}
+
+export const getMarginInput = (
+  club: ClubRatings,
+  opponent: ClubRatings,
+  venue: Venue,
+): MarginInput => ({
+  venue,
+  strengthGap: club.strength - opponent.strength,
+  rosterRateGap: club.rosterRate - opponent.rosterRate,
+});
+
+export const getMatchups = (
+  club: ClubRatings,
+  opponent: ClubRatings,
+  venue: Venue,
+): Record<Position, Matchup> =>
+  mapPositions((position) => ({
+    venue,
+    strengthGap: club.strength - opponent.strength,
+    opponentRosterRate: opponent.rosterRate,
+    opponentPace: opponent.pace,
+    allowedRate: opponent.allowedRates[position],
+  }));

@@ -1,0 +1,23 @@
+import type { DefenseRating } from '@fba/core/api/forecasts';
+import { roundId } from '@fba/core/rules/rounds';
+import { sortBy } from 'es-toolkit';
+import { POSITIONS } from './positions';
+import type { RoundContext } from './round-context';
+import { roundTo } from './rounding';
+
+const GAME_MINUTES = 40;
+
+/** What an average player of each position scores against each club in a full game. */
+export function rateDefenses({ model, season, round, clubs }: RoundContext): DefenseRating[] {
+  return POSITIONS.flatMap((position) => {
+    const leagueRate = model.positionRates[position].mean;
+    const strongestFirst = sortBy([...clubs.values()], [(club) => club.allowedRates[position]]);
+    return strongestFirst.map(({ teamId, allowedRates }, index) => ({
+      teamId,
+      roundId: roundId(season.rules.id, round.number),
+      position,
+      pointsAllowedPer40: roundTo(GAME_MINUTES * (leagueRate + allowedRates[position]), 1),
+      rank: index + 1,
+    }));
+  });
+}

@@ -1,0 +1,135 @@
+import type { PlayerForm } from './player-form';
+import { createLinearFamily, Regression } from './regression';
+import type { FreeMinutes } from './rotation';
+
+/** 1 at home, -1 away, 0 where the fixture is unknown. */
+export type Venue = 1 | 0 | -1;
+
+/** The standard deviation of a game's margin around its forecast. */
+export const MARGIN_STD_DEV = 11.7;
+
+export interface MarginInput {
+  venue: Venue;
+  /** The club's rating less its opponent's. */
+  strengthGap: number;
+  rosterRateGap: number;
+}
+
+export const createMarginRegression = (): Regression<MarginInput> =>
+  new Regression<MarginInput>(
+    {
+      venue: { prior: [3.8, 0.7], getValue: ({ venue }) => venue },
+      strength: { prior: [0.84, 0.15], getValue: ({ strengthGap }) => strengthGap },
+      rosterRate: { prior: [35, 15], getValue: ({ rosterRateGap }) => rosterRateGap },
+    },
+    createLinearFamily(MARGIN_STD_DEV),
+  );
+
+export interface MinutesInput {
+  form: PlayerForm;
+  freeMinutes: FreeMinutes;
+  expectedMargin: number;
+  priceGap: number;
+}
+
+const AVERAGE_MINUTES = 18;
+
+/** 0 up to one missed game, then rising towards his usual minutes. */
+const getLayoff = ({ missedCount, usualMinutes }: PlayerForm): number =>
+  missedCount > 1 ? (usualMinutes * (missedCount - 1)) / missedCount : 0;
+
+/** Minutes if he plays. */
+export const createMinutesRegression = (): Regression<MinutesInput> =>
+  new Regression<MinutesInput>(
+    {
+      intercept: { prior: [0.2, 0.5], getValue: () => 1 },
+      minutes: { prior: [0.53, 0.04], getValue: ({ form }) => form.minutes.mean },
+      recentMinutes: { prior: [0.32, 0.04], getValue: ({ form }) => form.recentMinutes.mean },
+      lastMinutes: { prior: [0.055, 0.02], getValue: ({ form }) => form.lastMinutes },
+      lastStart: { prior: [0.63, 0.2], getValue: ({ form }) => form.lastStart },
+      playShare: { prior: [2.2, 0.6], getValue: ({ form }) => form.playShare.mean },
+      recentSurplus: { prior: [0.09, 0.04], getValue: ({ form }) => form.recentSurplus.mean },
+      recentUsage: { prior: [2.6, 0.9], getValue: ({ form }) => form.recentUsage.mean },
+      layoff: { prior: [-0.21, 0.05], getValue: ({ form }) => getLayoff(form) },
+      freeInClub: { prior: [0.48, 0.07], getValue: ({ freeMinutes }) => freeMinutes.inClub },
+      freeAtPosition: {
+        prior: [0.19, 0.04],
+        getValue: ({ freeMinutes }) => freeMinutes.atPosition,
+      },
+      blowout: {
+        prior: [-0.014, 0.004],
+        getValue: ({ form, expectedMargin }) =>
+          Math.abs(expectedMargin) * (form.usualMinutes - AVERAGE_MINUTES),
+      },
+      priceGap: { prior: [0, 0.2], getValue: ({ priceGap }) => priceGap },
+    },
+    createLinearFamily(5.8),
+  );
+
+/** A game's conditions for one player. All are 0 against an average club on a neutral court. */
+export interface Matchup {
+  venue: Venue;
+  strengthGap: number;
+  opponentRosterRate: number;
+  opponentPace: number;
+  /** What the opponent allows to his position. */
+  allowedRate: number;
+}
+
+export interface PointsInput {
+  form: PlayerForm;
+  /** The forecast of his minutes, in training too. */
+  minutes: number;
+  matchup: Matchup;
+  priceGap: number;
+}
+
+/** Fantasy points if he plays: his minutes times a rate that is linear in the matchup. */
+export const createPointsRegression = (): Regression<PointsInput> =>
+  new Regression<PointsInput>(
+    {
+      minutes: { prior: [0.143, 0.02], getValue: ({ minutes }) => minutes },
+      shortStint: { prior: [-0.465, 0.08], getValue: ({ minutes }) => Math.sqrt(minutes) },
+      rate: { prior: [0.96, 0.05], getValue: ({ minutes, form }) => minutes * form.rate.mean },
+      venue: { prior: [0.027, 0.006], getValue: ({ minutes, matchup }) => minutes * matchup.venue },
+      strengthGap: {
+        prior: [0.0032, 0.0015],
+        getValue: ({ minutes, matchup }) => minutes * matchup.strengthGap,
+      },
+      opponentRosterRate: {
+        prior: [-0.46, 0.2],
+        getValue: ({ minutes, matchup }) => minutes * matchup.opponentRosterRate,
+      },
+      opponentPace: {
+        prior: [1.7, 0.6],
+        getValue: ({ minutes, matchup }) => minutes * matchup.opponentPace,
+      },
+      allowedRate: {
+        prior: [0.4, 0.2],
+        getValue: ({ minutes, matchup }) => minutes * matchup.allowedRate,
+      },
+      priceGap: { prior: [0, 0.15], getValue: ({ priceGap }) => priceGap },
+    },
+    createLinearFamily(7.3),
+  );
+
+export interface VarianceInput {
+  form: PlayerForm;
+  minutes: number;
+  points: number;
+}
+
+/** The variance of his fantasy points if he plays, fitted on the squared errors of the forecasts. */
+export const createVarianceRegression = (): Regression<VarianceInput> =>
+  new Regression<VarianceInput>(
+    {
+      intercept: { prior: [11, 4], getValue: () => 1 },
+      points: { prior: [2.5, 0.5], getValue: ({ points }) => points },
+      minutes: { prior: [1.1, 0.3], getValue: ({ minutes }) => minutes },
+      usage: {
+        prior: [2.5, 0.7],
+        getValue: ({ minutes, form }) => minutes * form.recentUsage.mean,
+      },
+    },
+    createLinearFamily(85),
+  );

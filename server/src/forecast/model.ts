@@ -1,0 +1,76 @@
+import { clamp } from 'es-toolkit';
+import { AvailabilityModel } from './availability';
+import { ClubForm } from './club-form';
+import {
+  createMarginRegression,
+  createMinutesRegression,
+  createPointsRegression,
+  createVarianceRegression,
+  type MinutesInput,
+  type PointsInput,
+  type VarianceInput,
+} from './equations';
+import { PlayerForm } from './player-form';
+import { mapPositions } from './positions';
+import { RunningAverage } from './running-average';
+
+const PRIOR_POSITION_RATES = { guard: 0.445, forward: 0.44, center: 0.55 };
+const PRIOR_POSITION_MINUTES = 1000;
+const MIN_MINUTES = 2;
+const MAX_MINUTES = 38;
+const MIN_VARIANCE = 4;
+
+/** All that has been learned from the games so far. */
+export class Model {
+  readonly availability = new AvailabilityModel();
+  readonly margin = createMarginRegression();
+  readonly minutes = createMinutesRegression();
+  readonly points = createPointsRegression();
+  readonly variance = createVarianceRegression();
+  /** The league's fantasy points a minute in this season. */
+  readonly positionRates = mapPositions(
+    (position) => new RunningAverage(PRIOR_POSITION_RATES[position], PRIOR_POSITION_MINUTES),
+  );
+  private readonly playerForms = new Map<string, PlayerForm>();
+  private readonly clubForms = new Map<string, ClubForm>();
+
+  getPlayerForm(playerId: string): PlayerForm {
+    let form = this.playerForms.get(playerId);
+    if (!form) {
+      form = new PlayerForm();
+      this.playerForms.set(playerId, form);
+    }
+    return form;
+  }
+
+  getClubForm(teamId: string): ClubForm {
+    let form = this.clubForms.get(teamId);
+    if (!form) {
+      form = new ClubForm();
+      this.clubForms.set(teamId, form);
+    }
+    return form;
+  }
+
+  startSeason(teamIds: string[]): void {
+    for (const teamId of teamIds) this.getClubForm(teamId).startSeason();
+    for (const rate of Object.values(this.positionRates)) rate.weight = PRIOR_POSITION_MINUTES;
+  }
+
+  updateCoefficients(): void {
+    const { availability, margin, minutes, points, variance } = this;
+    for (const part of [availability, margin, minutes, points, variance]) part.updateCoefficients();
+  }
+
+  predictMinutes(input: MinutesInput): number {
+    return clamp(this.minutes.predictMean(input), MIN_MINUTES, MAX_MINUTES);
+  }
+
+  predictPoints(input: PointsInput): number {
+    return Math.max(this.points.predictMean(input), 0);
+  }
+
+  predictStdDev(input: VarianceInput): number {
+    return Math.sqrt(Math.max(this.variance.predictMean(input), MIN_VARIANCE));
+  }
+}

@@ -1,0 +1,125 @@
+import type { StatLine } from '../season/data';
+import {
+  countPossessions,
+  estimateMinutes,
+  getLineMinutes,
+  getRepeatablePoints,
+  LEAGUE_USAGE,
+} from './line-metrics';
+import { RunningAverage } from './running-average';
+import { SETTINGS } from './settings';
+
+/** On the injury list, left out of the squad, or in the squad with no minutes. */
+export type AbsenceCause = 'injured' | 'omitted' | 'unused';
+
+/** What is taken out of a stat line so that it describes the player and not the occasion. */
+interface GameContext {
+  isOvertime: boolean;
+  /** The minutes that he gained from team-mates' absences. */
+  inheritedMinutes: number;
+  /** The fantasy points a minute that he gained from the venue and the opponent. */
+  matchupRate: number;
+}
+
+const REGULATION_SHARE_OF_OVERTIME_GAME = 40 / 45;
+const LEAGUE_START_SHARE = 0.45;
+/** Fantasy points alone are noisier than a full stat line, so each minute is less evidence. */
+const PARTIAL_LINE_WEIGHT = 0.4;
+
+/** What a player's games so far say about him, reaching back into earlier seasons. */
+export class PlayerForm {
+  seasonId: string | null = null;
+  teamId: string | null = null;
+  /** Games played in this spell, that is for `teamId` in `seasonId`. */
+  gameCount = 0;
+
+  /** Every figure of minutes covers only the games that he played. */
+  readonly minutes = new RunningAverage(0, 0);
+  recentMinutes = new RunningAverage(0, 0);
+  lastMinutes = 0;
+  /** 1 if he started his last game, 0 if he didn't, and the league's share where it is unknown. */
+  lastStart = LEAGUE_START_SHARE;
+
+  /** Repeatable fantasy points a minute. */
+  readonly rate = new RunningAverage(0, 0);
+  /** Fantasy points a game above what `rate` gave for his minutes. */
+  readonly recentSurplus = new RunningAverage(0, 3);
+  /** Possessions used a minute, less `LEAGUE_USAGE`. */
+  readonly recentUsage = new RunningAverage(0, SETTINGS.rate.priorWeight);
+
+  /** The share that he played of the games for which he was not on the injury list. */
+  readonly playShare = new RunningAverage(0, 0);
+  /** Games missed since he last played, and those of them with the cause `omitted`. */
+  missedCount = 0;
+  omittedCount = 0;
+
+  get usualMinutes(): number {
+    return (this.minutes.mean + this.recentMinutes.mean) / 2;
+  }
+
+  /**
+   * Starts a new season or club: his history is discounted and blended with a prior. `pricePoints`
+   * is the score that his price implies, or null without a price.
+   */
+  startSpell(seasonId: string, teamId: string, pricePoints: number | null): void {
+    const { minutes, rate, playShare } = SETTINGS;
+    const carryOver = this.teamId === teamId ? 'seasonCarryOver' : 'transferCarryOver';
+    if (pricePoints === null) {
+      this.minutes.blendValue(minutes.newcomerMean, minutes.priorWeight, minutes[carryOver]);
+      this.rate.blendValue(rate.newcomerMean, rate.priorWeight, rate[carryOver]);
+    } else {
+      const priceMinutes = estimateMinutes(pricePoints);
+      this.minutes.blendValue(priceMinutes, minutes.priceWeight, minutes[carryOver]);
+      this.rate.blendValue(pricePoints / priceMinutes, rate.priceWeight, rate[carryOver]);
+    }
+    this.playShare.blendValue(playShare.priorMean, playShare.priorWeight, playShare.carryOver);
+    this.recentMinutes = new RunningAverage(this.minutes.mean, Math.min(this.minutes.weight, 1));
+    this.lastMinutes = this.minutes.mean;
+    this.lastStart = LEAGUE_START_SHARE;
+    this.gameCount = 0;
+    this.missedCount = 0;
+    this.omittedCount = 0;
+    this.seasonId = seasonId;
+    this.teamId = teamId;
+  }
+
+  recordAppearance(line: StatLine, context: GameContext): void {
+    this.recordMinutes(line, context);
+    this.recordProduction(line, context);
+    this.playShare.addGame(1, SETTINGS.playShare.halfLife);
+    this.gameCount += 1;
+    this.missedCount = 0;
+    this.omittedCount = 0;
+  }
+
+  recordAbsence(cause: AbsenceCause): void {
+    this.missedCount += 1;
+    if (cause === 'omitted') this.omittedCount += 1;
+    if (cause !== 'injured') this.playShare.addGame(0, SETTINGS.playShare.halfLife);
+  }
+
+  private recordMinutes(line: StatLine, { isOvertime, inheritedMinutes }: GameContext): void {
+    const minutes = getLineMinutes(line) * (isOvertime ? REGULATION_SHARE_OF_OVERTIME_GAME : 1);
+    this.minutes.addGame(minutes - inheritedMinutes, SETTINGS.minutes.halfLife);
+    this.recentMinutes.addGame(minutes, SETTINGS.minutes.recentHalfLife);
+    this.lastMinutes = minutes;
+    this.lastStart = line.starter === null ? LEAGUE_START_SHARE : Number(line.starter);
+  }
+
+  private recordProduction(line: StatLine, { matchupRate }: GameContext): void {
+    const { halfLife, recentHalfLife } = SETTINGS.rate;
+    const minutes = getLineMinutes(line);
+    const surplus = line.fantasyPoints - minutes * (this.rate.mean + matchupRate);
+    this.recentSurplus.addGame(surplus, recentHalfLife);
+
+    const repeatablePoints = getRepeatablePoints(line);
+    const rate = (repeatablePoints ?? line.fantasyPoints) / minutes - matchupRate;
+    const weight = repeatablePoints === null ? minutes * PARTIAL_LINE_WEIGHT : minutes;
+    this.rate.addGame(rate, halfLife, weight);
+
+    const possessions = countPossessions(line);
+    if (possessions !== null) {
+      this.recentUsage.addGame(possessions / minutes - LEAGUE_USAGE, recentHalfLife, minutes);
+    }
+  }
+}

@@ -1,0 +1,221 @@
+import type { AbsenceGain, Projection } from '@fba/core/api/forecasts';
+import { surnameOf } from '@fba/core/names';
+import { orderBy } from 'es-toolkit';
+import {
+  AVERAGE_CLUB,
+  getMarginInput,
+  getMatchups,
+  type ClubState,
+  type PlayerState,
+} from './club-states';
+import { getQuantile, getStdDev, listWeightedScores, RANGE } from './distribution';
+import type { Matchup } from './equations';
+import type { Model } from './model';
+import { createBaseProjection, estimatePrice, getVenueLabel, toReasons } from './projection';
+import { rateDifficulty, rateRisk } from './ratings';
+import { Rotation } from './rotation';
+import { findFixture, type Fixture, type RoundContext } from './round-context';
+import { roundTo } from './rounding';
+
+/** An absence is news while he has missed fewer games than this and has at least these minutes. */
+const NOTABLE_ABSENCE = { missedCount: 5, usualMinutes: 10 };
+/** The least that a team-mate must gain, and his least chance of playing, to be listed for it. */
+const NOTABLE_GAIN = { extraMinutes: 1, playProbability: 0.5 };
+
+const NEUTRAL_MATCHUP = getMatchups(AVERAGE_CLUB, AVERAGE_CLUB, 0).guard;
+
+interface MinutesForecast {
+  minutes: number;
+  /** His minutes had none of `absentees` been on the injury list. */
+  fullSquadMinutes: number;
+  /** Those of his own position first, then by minutes. */
+  absentees: PlayerState[];
+}
+
+/** His points if he plays. Each figure counts one more cause than the one before. */
+interface PointsForecast {
+  usual: number;
+  withAbsences: number;
+  withVenue: number;
+  withDefense: number;
+  total: number;
+}
+
+interface PlayerForecast extends MinutesForecast {
+  player: PlayerState;
+  points: PointsForecast;
+}
+
+const isNotableAbsentee = ({ injuryStatus, form, usualMinutes }: PlayerState): boolean =>
+  (injuryStatus === 'out' || injuryStatus === 'doubtful') &&
+  form.missedCount < NOTABLE_ABSENCE.missedCount &&
+  usualMinutes >= NOTABLE_ABSENCE.usualMinutes;
+
+function forecastMinutes(
+  model: Model,
+  club: ClubState,
+  player: PlayerState,
+  expectedMargin: number,
+): MinutesForecast {
+  const { form, priceGap, position } = player;
+  const absentees = orderBy(
+    club.players.filter((teamMate) => teamMate !== player && isNotableAbsentee(teamMate)),
+    [(absentee) => absentee.position === position, 'usualMinutes'],
+    ['desc', 'desc'],
+  );
+  const predictMinutes = (getPresence: (teamMate: PlayerState) => number): number => {
+    const freeMinutes = new Rotation(club.form, club.players, getPresence).getFreeMinutes(player);
+    return model.predictMinutes({ form, priceGap, expectedMargin, freeMinutes });
+  };
+  return {
+    absentees,
+    minutes: predictMinutes((teamMate) => teamMate.playProbability),
+    fullSquadMinutes: predictMinutes((teamMate) =>
+      absentees.includes(teamMate)
+        ? model.availability.predictProbability({ ...teamMate, injuryStatus: 'fit' })
+        : teamMate.playProbability,
+    ),
+  };
+}
+
+function forecastPoints(
+  model: Model,
+  { form, priceGap }: PlayerState,
+  forecast: MinutesForecast,
+  fullMatchup: Matchup,
+): PointsForecast {
+  const predictPoints = (minutes: number, matchup: Matchup): number =>
+    model.predictPoints({ form, priceGap, minutes, matchup });
+  const { venue, allowedRate, opponentPace } = fullMatchup;
+  return {
+    usual: predictPoints(forecast.fullSquadMinutes, NEUTRAL_MATCHUP),
+    withAbsences: predictPoints(forecast.minutes, NEUTRAL_MATCHUP),
+    withVenue: predictPoints(forecast.minutes, { ...NEUTRAL_MATCHUP, venue }),
+    withDefense: predictPoints(forecast.minutes, {
+      ...NEUTRAL_MATCHUP,
+      venue,
+      allowedRate,
+      opponentPace,
+    }),
+    total: predictPoints(forecast.minutes, fullMatchup),
+  };
+}
+
+function getAbsenceLabel(absentees: PlayerState[]): string {
+  const names = absentees.map(({ entry }) => surnameOf(entry.member.name));
+  const subject =
+    names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(' and ');
+  const statuses = ['out', 'doubtful'].filter((status) =>
+    absentees.some(({ injuryStatus }) => injuryStatus === status),
+  );
+  return `More minutes with ${subject} ${statuses.join(' or ')}`;
+}
+
+function getAvailabilityLabel({ injuryStatus }: PlayerState, playProbability: number): string {
+  if (injuryStatus === 'out') return 'Ruled out';
+  const chance = `${Math.round(100 * (1 - playProbability))}% chance that he doesn’t play`;
+  return injuryStatus === 'doubtful' ? `Doubtful: ${chance}` : chance;
+}
+
+function listReasons(
+  { player, points, absentees, fullSquadMinutes }: PlayerForecast,
+  fixture: Fixture,
+  playProbability: number,
+): Projection['reasons'] {
+  const opponentName = fixture.opponent?.name ?? 'The opponent';
+  const side = points.total > points.withDefense ? 'stronger' : 'weaker';
+  return toReasons([
+    { label: `${Math.round(fullSquadMinutes)} minutes at his usual rate`, total: points.usual },
+    { label: getAbsenceLabel(absentees), total: points.withAbsences },
+    { label: getVenueLabel(fixture), total: points.withVenue },
+    { label: `${opponentName} against ${player.position}s`, total: points.withDefense },
+    { label: `On the ${side} side`, total: points.total },
+    { label: getAvailabilityLabel(player, playProbability), total: playProbability * points.total },
+  ]);
+}
+
+function toProjection(
+  context: RoundContext,
+  fixture: Fixture,
+  forecast: PlayerForecast,
+): Projection {
+  const { player, minutes, points } = forecast;
+  const playProbability = roundTo(player.playProbability, 2);
+  const stdDevIfPlays = context.model.predictStdDev({
+    form: player.form,
+    minutes,
+    points: points.total,
+  });
+  const distribution = { playProbability, mean: points.total, stdDev: stdDevIfPlays };
+  const expectedPoints = roundTo(playProbability * points.total, 1);
+  const stdDev = roundTo(getStdDev(distribution), 1);
+  return {
+    ...createBaseProjection(context, player.entry, 'player', fixture),
+    expectedPoints,
+    stdDev,
+    matchupDifficulty: rateDifficulty((points.total - points.withAbsences) / minutes, 'rate'),
+    riskRating: rateRisk(expectedPoints, stdDev),
+    playProbability,
+    minutes: roundTo(minutes, 1),
+    pointsIfPlays: roundTo(points.total, 1),
+    stdDevIfPlays: roundTo(stdDevIfPlays, 1),
+    low: roundTo(getQuantile(distribution, RANGE.low), 1),
+    high: roundTo(getQuantile(distribution, RANGE.high), 1),
+    priceEstimate: estimatePrice(
+      context.season.rules,
+      'player',
+      player.entry.priceTenths,
+      listWeightedScores(distribution),
+    ),
+    reasons: listReasons(forecast, fixture, playProbability),
+  };
+}
+
+const hasNotableGain = ({ player, minutes, fullSquadMinutes }: PlayerForecast): boolean =>
+  minutes - fullSquadMinutes >= NOTABLE_GAIN.extraMinutes &&
+  player.playProbability >= NOTABLE_GAIN.playProbability;
+
+const toAbsenceGain = ({
+  player,
+  absentees,
+  minutes,
+  fullSquadMinutes,
+  points,
+}: PlayerForecast): AbsenceGain => ({
+  playerId: player.entry.member.id,
+  absentIds: absentees.map(({ entry }) => entry.member.id),
+  extraMinutes: roundTo(minutes - fullSquadMinutes, 1),
+  extraPoints: roundTo(roundTo(points.withAbsences, 1) - roundTo(points.usual, 1), 1),
+});
+
+/** The projections of a club's players, and what they gain from team-mates on the injury list. */
+export function forecastClubPlayers(
+  context: RoundContext,
+  club: ClubState,
+): { projections: Projection[]; absences: AbsenceGain[] } {
+  const { model, round } = context;
+  const fixture = findFixture(context, club.teamId, round.number);
+  const players = club.players.filter(({ entry }) => entry.member.position !== null);
+  if (fixture.status !== 'scheduled') {
+    const projections = players.map(({ entry }) =>
+      createBaseProjection(context, entry, 'player', fixture),
+    );
+    return { projections, absences: [] };
+  }
+
+  const opponent = fixture.opponent ?? AVERAGE_CLUB;
+  const expectedMargin = model.margin.predictMean(getMarginInput(club, opponent, fixture.venue));
+  const matchups = getMatchups(club, opponent, fixture.venue);
+  const forecasts = players.map((player): PlayerForecast => {
+    const minutes = forecastMinutes(model, club, player, expectedMargin);
+    return {
+      ...minutes,
+      player,
+      points: forecastPoints(model, player, minutes, matchups[player.position]),
+    };
+  });
+  return {
+    projections: forecasts.map((forecast) => toProjection(context, fixture, forecast)),
+    absences: forecasts.filter(hasNotableGain).map(toAbsenceGain),
+  };
+}

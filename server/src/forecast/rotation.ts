@@ -1,0 +1,72 @@
+import type { Position } from '@fba/core/api/fields';
+import { clamp } from 'es-toolkit';
+import type { ClubForm } from './club-form';
+import { mapPositions } from './positions';
+
+const CLUB_MINUTES = 200;
+const MIN_SQUAD_SIZE = 10;
+const MAX_FREE_MINUTES = { total: 50, perPlayer: 12 };
+
+export interface RotationPlayer {
+  position: Position;
+  usualMinutes: number;
+}
+
+/** A player's share of the minutes that nobody's usual role fills. Negative on a crowded roster. */
+export interface FreeMinutes {
+  inClub: number;
+  atPosition: number;
+}
+
+interface Demand {
+  minutes: number;
+  capacity: number;
+}
+
+/** His weight in sharing out free minutes: small for reserves, and for stars with no room left. */
+const getCapacity = ({ usualMinutes }: RotationPlayer): number =>
+  clamp(usualMinutes, 1, 19) * Math.max(36 - usualMinutes, 2);
+
+/** A club's usual minutes, each player's counted by `getPresence`, from 0 (absent) to 1 (plays). */
+export class Rotation<Player extends RotationPlayer> {
+  private readonly clubDemand: Demand = { minutes: 0, capacity: 0 };
+  private readonly positionDemand = mapPositions((): Demand => ({ minutes: 0, capacity: 0 }));
+  /** False where the files hold only part of the roster, so that the rest are not absences. */
+  private readonly isComplete: boolean;
+  private readonly clubForm: ClubForm;
+  private readonly getPresence: (player: Player) => number;
+
+  constructor(clubForm: ClubForm, players: Player[], getPresence: (player: Player) => number) {
+    this.isComplete = players.length >= MIN_SQUAD_SIZE;
+    this.clubForm = clubForm;
+    this.getPresence = getPresence;
+    for (const player of players) {
+      const presence = getPresence(player);
+      for (const demand of [this.clubDemand, this.positionDemand[player.position]]) {
+        demand.minutes += presence * player.usualMinutes;
+        demand.capacity += presence * getCapacity(player);
+      }
+    }
+  }
+
+  /** Assumes that `player` himself plays. */
+  getFreeMinutes(player: Player): FreeMinutes {
+    if (!this.isComplete) return { inClub: 0, atPosition: 0 };
+    const inClub = this.getShare(player, CLUB_MINUTES, this.clubDemand);
+    const positionShare = this.clubForm.positionShares[player.position];
+    if (positionShare.weight === 0) return { inClub, atPosition: inClub };
+    const supply = CLUB_MINUTES * positionShare.mean;
+    return {
+      inClub,
+      atPosition: this.getShare(player, supply, this.positionDemand[player.position]),
+    };
+  }
+
+  private getShare(player: Player, supply: number, demand: Demand): number {
+    const { total, perPlayer } = MAX_FREE_MINUTES;
+    const absence = 1 - this.getPresence(player);
+    const capacity = getCapacity(player);
+    const free = clamp(supply - demand.minutes - absence * player.usualMinutes, -total, total);
+    return clamp((free * capacity) / (demand.capacity + absence * capacity), -perPlayer, perPlayer);
+  }
+}
