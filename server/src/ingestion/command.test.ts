@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { createTestDatabase } from '../../test/database';
 import { loadSeason } from '../season/load';
-import { ingestAndFile, settledDrops } from './import-folder';
+import { ingestAndArchive, watchImportDirectory } from './import-directory';
 import { ingest } from './ingest';
 import {
   csv,
@@ -72,11 +72,11 @@ describe('the import folder', () => {
       'c.csv.part': '',
       '~$d.xlsx': '',
     });
-    await ingestAndFile(database.db, folder, [], { now });
+    await ingestAndArchive(database.db, folder, [], { now });
     expect(processedRounds(await stored())).toEqual([]);
     folderOf({ 'week/a.json': shortLines(1) }, folder);
-    await ingestAndFile(database.db, folder, [], { now, dryRun: true });
-    const { movedTo } = await ingestAndFile(database.db, folder, [], { now });
+    await ingestAndArchive(database.db, folder, [], { now, dryRun: true });
+    const { movedTo } = await ingestAndArchive(database.db, folder, [], { now });
 
     expect(filesIn(folder)).toEqual([
       'c.csv.part',
@@ -94,7 +94,7 @@ describe('the import folder', () => {
   test('is taken by one of two runs at once', async () => {
     const folder = folderOf({ 'a.json': shortLines(1) });
     const reports = await Promise.all(
-      [1, 2].map(() => ingestAndFile(database.db, folder, [], { now })),
+      [1, 2].map(() => ingestAndArchive(database.db, folder, [], { now })),
     );
     expect(reports.map(({ ok, files }) => [ok, files.length]).sort()).toEqual([
       [true, 0],
@@ -106,21 +106,53 @@ describe('the import folder', () => {
     const folder = folderOf({ 'a.json': shortLines(1) });
     const onProgress = (step) =>
       step.startsWith('Storing') && appendFileSync(join(folder, 'a.json'), shortLines(2));
-    await ingestAndFile(database.db, folder, [], { now, onProgress });
-    await ingestAndFile(database.db, folder, [], { now });
+    await ingestAndArchive(database.db, folder, [], { now, onProgress });
+    await ingestAndArchive(database.db, folder, [], { now });
     expect(processedRounds(await stored())).toEqual([1, 2]);
   });
 
-  test('is watched until a file is whole, even if its writer stalls', async () => {
-    const folder = folderOf();
-    const text = shortLines(1);
-    const writes = { 1: text.slice(0, 50), 3: text.slice(50, 150), 20: text.slice(150) };
-    let looks = 0;
-    const drops = settledDrops(folder, async () => {
-      if (writes[++looks]) appendFileSync(join(folder, 'a.json'), writes[looks]);
+  test('is archived when it is passed as a path', async () => {
+    const directory = folderOf({ 'a.json': shortLines(1) });
+    await ingestAndArchive(database.db, directory, [directory], { now });
+    expect(filesIn(directory)).toContain('done/2021-01-01T100000/a.json');
+  });
+
+  test('has its unread files and nested directories named in the report', async () => {
+    const directory = folderOf({
+      'prices.txt': '',
+      'week/a.json': shortLines(1),
+      'week/nested/b.json': shortLines(2),
     });
-    expect((await drops.next()).value).toEqual(['a.json']);
-    expect(looks).toBe(24);
+    const { warnings } = await ingestAndArchive(database.db, directory, [], { now });
+    const unread = warnings.filter(({ cause }) => cause.startsWith('Not read'));
+    expect(unread.map(({ file }) => file)).toEqual(['week/nested', 'prices.txt']);
+  });
+
+  test('that cannot be archived still gives the report of its import', async () => {
+    const directory = folderOf({ 'a.json': shortLines(1), done: 'a file, not a directory' });
+    const report = await ingestAndArchive(database.db, directory, [], { now });
+    expect(report.changes).toMatchObject([{ processed: [1] }]);
+    expect(report.warnings.at(-1).cause).toContain('The files could not be moved');
+  });
+
+  test('is watched until a file is complete, even if its writer stalls', async () => {
+    const directory = folderOf();
+    const path = join(directory, 'a.json');
+    const text = shortLines(1);
+    const chunksByPoll = { 1: text.slice(0, 50), 3: text.slice(50, 150), 30: text.slice(150) };
+    let pollCount = 0;
+    const watcher = watchImportDirectory(directory, async () => {
+      pollCount += 1;
+      if (chunksByPoll[pollCount]) appendFileSync(path, chunksByPoll[pollCount]);
+    });
+    await watcher.next();
+    expect(readFileSync(path, 'utf8')).toBe(text);
+  });
+
+  test('is not blocked by a file that stays truncated', async () => {
+    const directory = folderOf({ 'a.json': shortLines(1).slice(0, 50) });
+    const watcher = watchImportDirectory(directory, async () => {});
+    expect((await watcher.next()).value).toEqual(['a.json']);
   });
 });
 
@@ -147,6 +179,13 @@ describe('npm run ingest', () => {
       output: expect.stringContaining('Error: b.csv, row 2, column FPT: "x" is not a number.'),
     });
     expect(filesIn(cwd)).toEqual(['a.xlsx', 'b.csv']);
+  });
+
+  test('imports nothing when npm consumed --dry-run', async () => {
+    const cwd = folderOf({ 'a.json': shortLines(1) });
+    const result = await command(cwd, ['a.json'], { npm_config_dry_run: 'true' }).ended;
+    expect(result).toEqual({ code: 1, output: expect.stringContaining('Put -- before') });
+    expect(processedRounds(await stored())).toEqual([]);
   });
 
   test('killed while it writes, stores nothing, and --watch then takes the same files', async () => {

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import type { Database, Tables } from '../db/connection';
+import { inTurn } from '../db/in-turn';
 import { mergeBatch, oldestFirst, type MergeOptions } from './merge/batch';
 import { readBatch, type Batch } from './read/batch';
 import {
@@ -12,13 +13,7 @@ import {
 } from './report';
 import { seasonChange } from './store/differences';
 import { roundsToForecast, writeForecasts } from './store/forecasts';
-import {
-  exclusively,
-  loadSeasons,
-  markAttempted,
-  raiseDataVersion,
-  writeSeason,
-} from './store/seasons';
+import { loadSeasons, markAttempted, raiseDataVersion, writeSeason } from './store/seasons';
 
 export interface IngestOptions extends MergeOptions {
   /** Report what would change, and write nothing. */
@@ -112,7 +107,7 @@ export async function ingest(
   try {
     options.onProgress?.('Reading the files');
     const batch = await readBatch(paths, report);
-    await exclusively(db, 'import', async (trx) => {
+    await inTurn(db, 'import', async (trx) => {
       await importBatch(db, trx, batch, options, report);
       const outcome = report.changes.length > 0 ? 'imported' : 'unchanged';
       await log(trx, report.ok ? outcome : 'failed', formatReport(report));

@@ -1,7 +1,7 @@
 import type { InjuryList } from '../../season/data';
 import { instantOf, parseMoment } from '../read/dates';
 import { noteRound, placeOf, type Sheet } from '../read/sheet';
-import { fail } from '../report';
+import { fail, warn } from '../report';
 import { comingRound, isPlayer, type Draft } from './draft';
 import { createMatcher, missing, nameIn, skip } from './matching';
 import { repeatGuard } from './repeats';
@@ -25,15 +25,23 @@ function roundAfter({ rounds }: Draft, time: number): number {
 }
 
 /** A sheet's lists by round. A list of nothing but unknown names is no list. */
-function listsIn(draft: Draft, sheet: Sheet, fallback: number): Map<number, Injury[]> {
+function readInjuryLists(draft: Draft, sheet: Sheet, fallback: number): Map<number, Injury[]> {
   const match = createMatcher(draft, sheet);
   const isRepeat = repeatGuard(draft, sheet);
   const roundOf = marketRound(draft, sheet, fallback);
   const lists = new Map<number, Injury[]>();
   const listOf = (round: number): Injury[] =>
     lists.get(round) ?? lists.set(round, []).get(round) ?? [];
-  // In a season folder, a file without rows only says that no list has been kept yet.
-  if (sheet.entries.length === 0 && !sheet.inSeasonFolder) listOf(sheet.round ?? fallback);
+  // In a season directory, a file without rows means that no list has been recorded yet.
+  if (sheet.entries.length === 0 && !sheet.inSeasonFolder) {
+    const round = sheet.round ?? fallback;
+    lists.set(round, []);
+    warn(
+      draft.report,
+      placeOf(sheet),
+      `It has no rows, so everyone counts as fit in round ${round}.`,
+    );
+  }
 
   for (const entry of sheet.entries) {
     const round = roundOf(entry);
@@ -72,7 +80,7 @@ export function mergeInjuries(draft: Draft, sheets: Sheet[]): void {
     (a, b) => (a.date ?? draft.now) - (b.date ?? draft.now),
   )) {
     const fallback = date === undefined ? comingRound(draft) : roundAfter(draft, date);
-    for (const [round, injuries] of listsIn(draft, sheet, fallback)) {
+    for (const [round, injuries] of readInjuryLists(draft, sheet, fallback)) {
       const addsUp = dates.has(round) && dates.get(round) === date;
       const earlier = (addsUp && draft.injuryLists.get(round)?.entries) || [];
       const byPlayer = new Map(

@@ -70,97 +70,107 @@ export interface Miss {
 export const skip = ({ report }: Draft, { place, cause }: Miss): undefined =>
   warn(report, place, `Skipped. ${cause}`);
 
-/** Finds the player or coach of each row of a sheet, as of a round. It never guesses. */
+/** Returns a function that resolves a row of `sheet` to exactly one player or coach, or to a `Miss`. */
 export function createMatcher(
   draft: Draft,
   sheet: Sheet,
 ): (entry: Entry, round: number) => Match | Miss {
   const findMember = idLookup(draft.members);
   const findClub = clubLookup(draft);
-  const index = once(() => indexNames([...draft.members.values()]));
-  function named(lookup: keyof NameIndex, name: string): Member[] {
-    const find = index()[lookup];
-    return find(name).flatMap((id) => draft.members.get(id) ?? []);
+  const getNameIndex = once(() => indexNames([...draft.members.values()]));
+  function findByName(lookup: keyof NameIndex, name: string): Member[] {
+    const findIds = getNameIndex()[lookup];
+    return findIds(name).flatMap((id) => draft.members.get(id) ?? []);
   }
-  const aliased = (text: string, teamId = ''): Member | undefined =>
+  const findByAlias = (text: string, teamId = ''): Member | undefined =>
     draft.members.get(
       draft.aliases.get(aliasKey({ alias: foldName(text), teamId }))?.targetId ?? '',
     );
-
-  // A bare "ID" beside names is often another site's. It is ours if it mostly agrees with them.
-  if (sheet.headers.id && (sheet.headers.name ?? sheet.headers.lastName)) {
-    const agreeing = sheet.entries.filter((entry) =>
-      named('bySurname', nameIn(entry) ?? '').some((one) => one === findMember(entry.id ?? '')),
-    );
-    if (agreeing.length * 2 <= sheet.entries.length) ignoreColumn(sheet, 'id');
+  const reportedWarnings = new Set<string>();
+  function warnOnce(location: Place, cause: string): void {
+    if (!reportedWarnings.has(cause)) warn(draft.report, location, cause);
+    reportedWarnings.add(cause);
   }
-  let warnedOfNoClubs = false;
 
-  function byName(
-    name: string,
-    club: string | undefined,
-    round: number,
-    place: Place,
-  ): Member | string {
-    const settled = aliased(name, club) ?? aliased(name);
-    if (settled) return settled;
-
-    const exact = named('byFullName', name);
-    const near = [...new Set([...exact, ...named('bySurnameAndInitial', name)])];
-    const atClub = (member: Member): boolean => clubIn(draft, member, round) === club;
-    const everAtClub = (member: Member): boolean =>
-      careerIn(draft, member).some(({ teamId }) => teamId === club);
-    const fits = [exact.filter(atClub), near.filter(atClub), exact, near.filter(everAtClub)].find(
-      (some) => some.length > 0,
+  // A bare "ID" column often holds another site's ids. It is used only if most agree with the names.
+  if (sheet.headers.id && (sheet.headers.name ?? sheet.headers.lastName)) {
+    const consistentEntries = sheet.entries.filter((entry) =>
+      findByName('bySurname', nameIn(entry) ?? '').some(
+        (member) => member === findMember(entry.id ?? ''),
+      ),
     );
-    const [member, rival] = fits ?? [];
+    if (consistentEntries.length * 2 <= sheet.entries.length) ignoreColumn(sheet, 'id');
+  }
+  const getId = (entry: Entry): string | undefined => entry.playerId ?? entry.coachId ?? entry.id;
+  const hasKnownIds = sheet.entries.some((entry) => findMember(getId(entry) ?? ''));
+
+  /** Returns the single member that `name` identifies, or the reason why there is none. */
+  function resolveName(name: string, club: string | undefined, round: number): Member | string {
+    const exactMatches = findByName('byFullName', name);
+    const allMatches = [...new Set([...exactMatches, ...findByName('bySurnameAndInitial', name)])];
+    const isAtClub = (member: Member): boolean => clubIn(draft, member, round) === club;
+    const wasEverAtClub = (member: Member): boolean =>
+      careerIn(draft, member).some(({ teamId }) => teamId === club);
+    const bestMatches = [
+      exactMatches.filter(isAtClub),
+      allMatches.filter(isAtClub),
+      exactMatches,
+      allMatches.filter(wasEverAtClub),
+    ].find((matches) => matches.length > 0);
+    if (bestMatches?.[0] && bestMatches.length === 1) return bestMatches[0];
+
     const subject = quote(name) + (club ? ` of ${club}` : '');
-    if (!member || rival) {
-      const candidates = someOf((fits ?? named('bySurname', name)).map(described));
-      if (rival) return `${subject} fits more than one: ${candidates}. Settle it in aliases.csv.`;
-      return candidates
-        ? `${subject} is in no roster. If it is ${candidates}, say so in aliases.csv.`
-        : `${subject} is in no roster.`;
-    }
-    if (club && !atClub(member))
-      warn(
-        draft.report,
-        place,
-        `${subject} was taken for ${member.name} (${member.id}), of ${clubIn(draft, member, round)} in round ${round}.`,
-      );
-    if (!club && !warnedOfNoClubs)
-      warn(
-        draft.report,
-        place,
-        'Rows without a known club, as here, were matched by full name alone.',
-      );
-    warnedOfNoClubs ||= !club;
-    return member;
+    const candidates = someOf((bestMatches ?? findByName('bySurname', name)).map(described));
+    if (bestMatches)
+      return `${subject} fits more than one: ${candidates}. Settle it in aliases.csv.`;
+    return candidates
+      ? `${subject} is in no roster. If it is ${candidates}, say so in aliases.csv.`
+      : `${subject} is in no roster.`;
   }
 
   return (entry, round) => {
     const clubText = entry.teamId ?? entry.teamName;
     const club = clubText === undefined ? undefined : findClub(clubText);
-    if (clubText !== undefined && club === undefined)
-      return { place: placeOf(sheet, entry, 'teamId', 'teamName'), cause: unknownClub(clubText) };
+    const clubMiss =
+      clubText !== undefined && club === undefined
+        ? { place: placeOf(sheet, entry, 'teamId', 'teamName'), cause: unknownClub(clubText) }
+        : undefined;
 
-    const id = entry.playerId ?? entry.coachId ?? entry.id;
-    const known = id === undefined ? undefined : (findMember(id) ?? aliased(id));
-    if (known) return { member: known, byId: true, club };
+    // The club of a row with an id is authoritative and may record a transfer, so it must be known.
+    const id = getId(entry);
+    const memberById = id === undefined ? undefined : (findMember(id) ?? findByAlias(id));
+    if (memberById) return clubMiss ?? { member: memberById, byId: true, club };
 
     const name = nameIn(entry);
     if (name === undefined) {
-      const cause =
-        id === undefined
-          ? 'The row names nobody.'
-          : `${quote(id)} is in no roster of season ${draft.rules.id}.`;
       return {
         place: placeOf(sheet, entry, 'playerId', 'coachId', 'id', 'name', 'lastName'),
-        cause,
+        cause:
+          id === undefined
+            ? 'The row names nobody.'
+            : `${quote(id)} is in no roster of season ${draft.rules.id}.`,
       };
     }
-    const place = placeOf(sheet, entry, 'name', 'lastName');
-    const member = byName(name, club, round, place);
-    return typeof member === 'string' ? { place, cause: member } : { member, byId: false, club };
+    const memberByAlias = findByAlias(name, club) ?? findByAlias(name);
+    if (memberByAlias) return { member: memberByAlias, byId: false, club };
+
+    const location = placeOf(sheet, entry, 'name', 'lastName');
+    const member = resolveName(name, club, round);
+    if (typeof member === 'string') return clubMiss ?? { place: location, cause: member };
+
+    const resolution = `was taken for ${member.name} (${member.id})`;
+    const storedClub = clubIn(draft, member, round);
+    if (id !== undefined && hasKnownIds)
+      warnOnce(location, `${quote(name)}, with the unknown id ${quote(id)}, ${resolution}.`);
+    if (clubMiss)
+      warnOnce(clubMiss.place, `${clubMiss.cause} Its rows were matched by full name alone.`);
+    else if (!club)
+      warnOnce(location, 'Rows without a club, as here, were matched by full name alone.');
+    else if (club !== storedClub)
+      warnOnce(
+        location,
+        `${quote(name)} of ${club} ${resolution}, of ${storedClub} in round ${round}.`,
+      );
+    return { member, byId: false, club };
   };
 }

@@ -1,5 +1,6 @@
 import { foldName } from '@fba/core/names';
 import { rowsById } from '../../season/clubs';
+import { LIMITS } from '../read/limits';
 
 const SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 
@@ -32,12 +33,14 @@ export function indexNames(people: { id: string; name: string }[]): NameIndex {
     ({ surname }) => surname,
   );
 
-  function lookUp(
+  function findIds(
     name: string,
     find: (head: string[], tail: string[]) => { id: string }[],
   ): string[] {
     const words = wordsOf(name);
-    const found = words.flatMap((_, cut) => find(words.slice(0, cut), words.slice(cut)));
+    // The lookup is quadratic in the word count.
+    if (words.length > LIMITS.nameWords) return [];
+    const found = words.flatMap((_, index) => find(words.slice(0, index), words.slice(index)));
     return [...new Set(found.map(({ id }) => id))];
   }
 
@@ -50,9 +53,10 @@ export function indexNames(people: { id: string; name: string }[]): NameIndex {
 
   return {
     byFullName: (name) =>
-      lookUp(name, (head, tail) => fullNames.get([...tail, ...head].join('')) ?? []),
+      findIds(name, (head, tail) => fullNames.get([...tail, ...head].join('')) ?? []),
     bySurnameAndInitial: (name) =>
-      lookUp(name, (head, tail) => [...fitting(tail, head), ...fitting(head, tail)]),
-    bySurname: (name) => lookUp(name, (head, tail) => [...withSurname(tail), ...withSurname(head)]),
+      findIds(name, (head, tail) => [...fitting(tail, head), ...fitting(head, tail)]),
+    bySurname: (name) =>
+      findIds(name, (head, tail) => [...withSurname(tail), ...withSurname(head)]),
   };
 }

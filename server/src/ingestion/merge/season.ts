@@ -1,10 +1,11 @@
 import type { SeasonData } from '../../season/data';
 import type { Kind } from '../read/kinds';
+import { LIMITS } from '../read/limits';
 import type { Sheet } from '../read/sheet';
 import { fail, warn, type Report } from '../report';
 import { mergeBoxScores, type Origins } from './box-scores';
 import { mergeDeadlines, settleCalendar } from './calendar';
-import { closeDraft, openDraft } from './draft';
+import { closeDraft, openDraft, type Draft } from './draft';
 import { mergeGames, tooEarly } from './fixtures';
 import { mergeInjuries } from './injuries';
 import { checkPoints, settlePoints } from './points';
@@ -19,7 +20,21 @@ export interface MergedSeason {
   attempted: number[];
 }
 
-/** Lays sheets over a season, each kind after those that it refers to. `stored` is left as it is. */
+/** Scores and forecasts grow with members times rounds, so file limits alone don't bound them. */
+function checkSeasonSize({ teams, members, games, aliases, report }: Draft): void {
+  const collections = [
+    { label: 'clubs', size: teams.size, limit: LIMITS.seasonClubs },
+    { label: 'players and coaches', size: members.size, limit: LIMITS.seasonMembers },
+    { label: 'games', size: games.size, limit: LIMITS.seasonGames },
+    { label: 'aliases', size: aliases.size, limit: LIMITS.seasonAliases },
+  ];
+  for (const { label, size, limit } of collections) {
+    if (size > limit)
+      fail(report, {}, `A season holds at most ${limit.toLocaleString('en')} ${label}.`);
+  }
+}
+
+/** Merges `sheets` into a copy of `stored`, each kind after the kinds that it references. */
 export function mergeSeason(
   stored: SeasonData,
   sheets: Sheet[],
@@ -27,12 +42,13 @@ export function mergeSeason(
   report: Report,
 ): MergedSeason {
   const draft = openDraft(stored, now, report);
-  const all = (...kinds: Kind[]): Sheet[] => sheets.filter((sheet) => kinds.includes(sheet.kind));
+  const getSheets = (...kinds: Kind[]): Sheet[] =>
+    sheets.filter((sheet) => kinds.includes(sheet.kind));
 
-  for (const sheet of all('clubs')) mergeClubs(draft, sheet);
-  for (const sheet of all('aliases')) mergeAliases(draft, sheet, 'clubs');
-  for (const sheet of all('deadlines')) mergeDeadlines(draft, sheet);
-  const newResults = all('games').flatMap((sheet) => mergeGames(draft, sheet));
+  for (const sheet of getSheets('clubs')) mergeClubs(draft, sheet);
+  for (const sheet of getSheets('aliases')) mergeAliases(draft, sheet, 'clubs');
+  for (const sheet of getSheets('deadlines')) mergeDeadlines(draft, sheet);
+  const newResults = getSheets('games').flatMap((sheet) => mergeGames(draft, sheet));
   settleCalendar(draft);
   for (const [id, place] of newResults) {
     const game = draft.games.get(id);
@@ -40,21 +56,24 @@ export function mergeSeason(
     if (early) fail(report, place, early);
   }
 
-  for (const sheet of all('players')) mergeRoster(draft, sheet, stored.players.length === 0);
-  for (const sheet of all('coaches')) mergeRoster(draft, sheet, stored.coaches.length === 0);
+  for (const sheet of getSheets('players')) mergeRoster(draft, sheet, stored.players.length === 0);
+  for (const sheet of getSheets('coaches')) mergeRoster(draft, sheet, stored.coaches.length === 0);
   retireReplacedCoaches(draft);
-  for (const sheet of all('aliases')) mergeAliases(draft, sheet, 'people');
+  for (const sheet of getSheets('aliases')) mergeAliases(draft, sheet, 'people');
+  checkSeasonSize(draft);
 
-  // Prices by round and club tell whose club a stat line is. Other prices learn both from the lines.
-  const tellsClubs = ({ headers }: Sheet): boolean => Boolean(headers.round && headers.teamId);
-  for (const sheet of all('prices').filter(tellsClubs)) mergePrices(draft, sheet);
+  // Prices with a round and a club determine a stat line's club. Other prices derive both from the
+  // stat lines, so they are merged afterwards.
+  const hasRoundAndClub = ({ headers }: Sheet): boolean => Boolean(headers.round && headers.teamId);
+  for (const sheet of getSheets('prices').filter(hasRoundAndClub)) mergePrices(draft, sheet);
   const origins: Origins = new Map();
-  for (const sheet of all('box scores')) mergeBoxScores(draft, sheet, origins);
+  for (const sheet of getSheets('box scores')) mergeBoxScores(draft, sheet, origins);
   checkPoints(draft, origins);
   settlePoints(draft, origins);
   if (report.ok) markProcessed(draft);
-  for (const sheet of all('prices').filter((one) => !tellsClubs(one))) mergePrices(draft, sheet);
-  mergeInjuries(draft, all('injuries'));
+  for (const sheet of getSheets('prices').filter((one) => !hasRoundAndClub(one)))
+    mergePrices(draft, sheet);
+  mergeInjuries(draft, getSheets('injuries'));
 
   if (draft.rounds.size === 0 && report.ok)
     warn(

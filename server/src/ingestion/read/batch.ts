@@ -1,5 +1,6 @@
 import type { SeasonRules } from '@fba/core/api/league';
 import { readFile } from 'node:fs/promises';
+import { stripVTControlCharacters } from 'node:util';
 import { fail, quote, someOf, warn, type Report } from '../report';
 import { csvTables } from './csv';
 import { isObject, jsonTables, parseJson } from './json';
@@ -27,9 +28,12 @@ function decode(bytes: Buffer): string {
   }
 }
 
-async function contentOf(name: string, bytes: Buffer): Promise<Table[] | { rules: unknown }> {
+/** A Markdown code fence, left around a table that was pasted from a chat or a wiki. */
+const CODE_FENCE = /^```\w*$/gm;
+
+async function parseContent(name: string, bytes: Buffer): Promise<Table[] | { rules: unknown }> {
   if (/\.xlsx$/i.test(name)) return workbookTables(bytes);
-  const text = decode(bytes);
+  const text = stripVTControlCharacters(decode(bytes)).replace(CODE_FENCE, '');
   if (text.trim() === '') return [];
   if (!/\.(nd)?jsonl?$/i.test(name) && !/^(\{|\[\s*[[{])/.test(text.trimStart()))
     return csvTables(text);
@@ -65,7 +69,7 @@ export async function readSource(
   report: Report,
 ): Promise<void> {
   try {
-    const content = await contentOf(source.name, bytes);
+    const content = await parseContent(source.name, bytes);
     if ('rules' in content) {
       batch.seasons.push({ source, rules: readRules(content.rules, source.label, report) });
       return;

@@ -32,10 +32,18 @@ const text =
       v.regex(/^[^\p{Cc}\p{Cs}]*$/u, 'holds a control character'),
     );
 
-/** No figure here reaches a thousand, so a comma is always a decimal mark. */
-function parseNumber(written: string): number | undefined {
-  const plain = written.replace(/^[−–-] ?/, '-').replace(',', '.');
-  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) + 0 : undefined;
+/**
+ * Accepts `−1.5`, `(1.5)` and `1.5-` as negative. No value in any format reaches 1000, so a comma is
+ * always a decimal separator.
+ */
+function parseNumber(cell: string): number | undefined {
+  const normalized = cell
+    .replace(/[−–-] ?/, '-')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
+    .replace(',', '.');
+  const isNumeric = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(normalized);
+  // Adding 0 converts -0 to 0.
+  return isNumeric ? Number(normalized) + 0 : undefined;
 }
 
 const decimal =
@@ -44,6 +52,18 @@ const decimal =
     v.pipe(
       reading(parseNumber, 'is not a number'),
       v.check((value) => value >= min && value <= max, `is not between ${min} and ${max}`),
+    );
+
+const CURRENCY_UNIT = / ?(\p{Sc}|credits?$|cr\.?$) ?/iu;
+
+/** An amount of credits, with an optional unit: `13.2`, `13.2 cr` or `€13.2`. */
+const createCreditsCell =
+  (min: number, max: number): Cell<number> =>
+  (column) =>
+    v.pipe(
+      v.string(),
+      v.transform((cell) => cell.replace(CURRENCY_UNIT, '')),
+      decimal(min, max)(column),
     );
 
 const whole =
@@ -120,7 +140,7 @@ const days: Cell<Moment[]> = (column) =>
 
 const id = text(100);
 const count = whole(0, 200);
-const price = decimal(0.1, 100);
+const price = createCreditsCell(0.1, 100);
 
 export const CELLS = {
   season: id,
@@ -168,7 +188,7 @@ export const CELLS = {
   price,
   oldPrice: price,
   newPrice: price,
-  priceChange: decimal(-20, 20),
+  priceChange: createCreditsCell(-20, 20),
   fantasyPoints: decimal(-100, 300),
   gamesPlayed: (column) =>
     v.pipe(count(column), v.maxValue(1, 'games: this table covers more than one round')),

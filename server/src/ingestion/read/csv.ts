@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROWS } from './columns';
 import { checkSize, CutShort, LIMITS } from './limits';
-import { gridTable, type Table } from './table';
+import { parseGrid, type Table } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -25,6 +25,6 @@ export function csvTables(raw: string): Table[] {
   if (meta.truncated) checkSize('rows', data.length);
   if (errors[0])
     throw new CutShort(`A quotation mark in row ${(errors[0].row ?? 0) + 1} is not closed.`);
-  const table = gridTable(data);
+  const table = parseGrid(data);
   return table ? [table] : [];
 }

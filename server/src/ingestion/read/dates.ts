@@ -15,6 +15,10 @@ export interface Clock {
 
 export type DateOrder = 'day first' | 'month first';
 
+export const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+
+/** Serial dates from 2009 to 2064. */
+const SERIAL_DATE = /^[45]\d{4}([.,]\d+)?$/;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const ZONES: Record<string, number> = { z: 0, utc: 0, gmt: 0, cet: 60, cest: 120 };
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
@@ -61,9 +65,16 @@ function yearMonthDay(text: string, order?: DateOrder): (string | undefined)[] |
   return order ? [third, first, second] : 'ambiguous';
 }
 
-/** Undefined for what is no date, and "ambiguous" where day and month could be either way round. */
-export function parseMoment(written: string, order?: DateOrder): Moment | 'ambiguous' | undefined {
-  const text = written.replace(WEEKDAY, '').toLowerCase();
+/** Converts a spreadsheet's serial date (days since its epoch) to ISO 8601, rounded to the minute. */
+function formatSerialDate(days: number): string {
+  const iso = new Date(SPREADSHEET_EPOCH + Math.round(days * 24 * 60) * 60_000).toISOString();
+  return iso.slice(0, Number.isInteger(days) ? 10 : 16);
+}
+
+/** Returns undefined if `cell` is no date, and "ambiguous" if its day and month could be swapped. */
+export function parseMoment(cell: string, order?: DateOrder): Moment | 'ambiguous' | undefined {
+  if (SERIAL_DATE.test(cell)) return parseMoment(formatSerialDate(Number(cell.replace(',', '.'))));
+  const text = cell.replace(WEEKDAY, '').toLowerCase();
   const [, date = text, time] = /^(.+?)(?:t| at | )(\d\d?[:h]\d\d.*)$/.exec(text) ?? [];
   const parts = yearMonthDay(date, order);
   if (parts === 'ambiguous') return parts;

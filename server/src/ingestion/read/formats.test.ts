@@ -12,6 +12,7 @@ import {
   RULES,
   scoreOf,
   shortLines,
+  tenthsOf,
   workbook,
 } from '../test/league';
 import { withinLimits } from './sources';
@@ -50,6 +51,17 @@ describe('the same stat lines', () => {
       'a.csv',
       csv('Player ID,Round,MIN,PTS,FPT', 'a1,Round 1,27.5,14.0,+21.40', 'b1,R1,.75,0,−1.5'),
     ],
+    ['a negative number in parentheses', 'a.csv', CLEAN.replace('-1.5', '(1.5)')],
+    ['a trailing minus sign', 'a.csv', CLEAN.replace('-1.5', '1.5-')],
+    ['full-width characters', 'a.csv', CLEAN.replace('a1,1', 'ａ１,１')],
+    ['a separator row', 'a.csv', CLEAN.replace('\n', '\n---,-,,%,-\n')],
+    ['terminal colour codes', 'a.csv', CLEAN.replace('a1', '\u001b[31ma1\u001b[0m')],
+    ['a Markdown code fence', 'a.json', ['```json', JSON.stringify(RECORDS), '```'].join('\n')],
+    [
+      'JSON with brackets and quotes in a string',
+      'a.json',
+      JSON.stringify(RECORDS.map((record) => ({ ...record, remark: '"[[[[[[[[[\\' }))),
+    ],
     ['our own round ids', 'a.csv', CLEAN.replaceAll(',1,', ',2030-31-r1,')],
     ['minutes and seconds', 'a.csv', withMinutes('27:30', '00:45')],
     ['minutes that a spreadsheet took for hours', 'a.csv', withMinutes('27:30:00', '00:45:00')],
@@ -82,6 +94,14 @@ describe('the same stat lines', () => {
   });
 });
 
+test.each(['13.2 cr', '€13.2', '"13,2 €"'])(
+  'the price %s is read without its unit',
+  async (cell) => {
+    const result = await imported(season, { 'prices.csv': csv('playerId,price', `a1,${cell}`) });
+    expect(tenthsOf(result, 'a1', 2)).toBe(132);
+  },
+);
+
 describe('dates', () => {
   const fixture = (tipOff) => ({ 'games.csv': csv(GAMES_HEADER, `g5,5,"${tipOff}",ARL,BRN`) });
   const tipOffIn = async (files) =>
@@ -97,6 +117,7 @@ describe('dates', () => {
     '11/28/2030 8:45 PM',
     'Thu, 28 Nov 2030 19:45:00 GMT',
     'November 28th, 2030 at 20:45 CET',
+    '47815.86458',
   ])('%s is read in the season’s time zone unless it has one', async (tipOff) => {
     expect(await tipOffIn(fixture(tipOff))).toBe('2030-11-28T19:45:00.000Z');
   });
@@ -235,6 +256,7 @@ describe('errors', () => {
       ['a.csv', csv('playerId,FPT', 'a1,5'), 'Nothing says which round this is'],
       ['round-1.csv', csv('playerId,GP,FPT', 'a1,4,5'), 'this table covers more than one round'],
       ['a.json', JSON.stringify(RECORDS).slice(0, -9), 'It is not valid JSON'],
+      ['a.json', '{\n"playerId": "a1",\n}', 'property name in line 3.'],
       ['a.json', '['.repeat(50_000) + ']'.repeat(50_000), 'nested more than 8 levels'],
       ['a.csv', `playerId,price\n${'a1,5\n'.repeat(200_100)}`, 'more than 200,000 rows'],
       ['a.xlsx', workbook({ A: [HEADER] }).slice(0, 300), 'not a whole .xlsx workbook'],
@@ -259,6 +281,14 @@ describe('errors', () => {
     expect(report.errors).toEqual([
       { file: '21.csv', cause: 'It is larger than 20 MB.' },
       { cause: 'A batch holds at most 2000 files and 100 MB. Split it.' },
+    ]);
+  });
+
+  test('a roster above the season limit is rejected', async () => {
+    const rows = Array.from({ length: 10_000 }, (_, index) => `p${index},Player ${index},ARL`);
+    const { report } = await attempt(season, { 'players.csv': csv('playerId,name,teamId', rows) });
+    expect(report.errors).toEqual([
+      { cause: 'A season holds at most 10,000 players and coaches.' },
     ]);
   });
 

@@ -1,38 +1,56 @@
 import { knownHeader } from './columns';
 import { checkSize, CutShort, LIMITS, Unreadable } from './limits';
-import { gridTable, type Table } from './table';
+import { parseGrid, type Table } from './table';
 
 export type JsonObject = Record<string, unknown>;
 
 export const isObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-function checkDepth(value: unknown, depth: number): void {
-  if (typeof value !== 'object' || value === null) return;
-  if (depth > LIMITS.jsonDepth)
-    throw new Unreadable(`It is nested more than ${LIMITS.jsonDepth} levels deep.`);
-  for (const inner of Object.values(value)) checkDepth(inner, depth + 1);
+/** Scans the text, since `JSON.parse` needs a gigabyte for a file of nothing but brackets. */
+function checkDepth(text: string): void {
+  let depth = 0;
+  let isInString = false;
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index];
+    if (character === '\\') index++;
+    else if (character === '"') isInString = !isInString;
+    else if (isInString) continue;
+    else if (character === '[' || character === '{') depth++;
+    else if (character === ']' || character === '}') depth--;
+    if (depth > LIMITS.jsonDepth)
+      throw new Unreadable(`It is nested more than ${LIMITS.jsonDepth} levels deep.`);
+  }
 }
 
-function parse(text: string, what: string): unknown {
-  let value: unknown;
+/** The message of a `JSON.parse` error, with its character offset replaced by a line number. */
+function formatSyntaxError({ message }: Error, text: string, firstLine: number): string {
+  const formatLine = (_: string, offset: string): string =>
+    ` in line ${firstLine + text.slice(0, Number(offset)).split('\n').length - 1}`;
+  return message
+    .replace(/(?: in JSON)? at position (\d+).*$/, formatLine)
+    .replace(/ is not valid JSON$/, '')
+    .replace(/\s+/g, ' ');
+}
+
+/** `lineNumber` is given when `text` is one line of a JSON Lines file. */
+function parseDocument(text: string, lineNumber?: number): unknown {
+  checkDepth(text);
   try {
-    value = JSON.parse(text);
+    return JSON.parse(text);
   } catch (error) {
-    throw new CutShort(
-      `${what} is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ')}.`,
-    );
+    const subject = lineNumber ? `Line ${lineNumber}` : 'It';
+    const detail = formatSyntaxError(error as Error, text, lineNumber ?? 1);
+    throw new CutShort(`${subject} is not valid JSON: ${detail}.`);
   }
-  checkDepth(value, 1);
-  return value;
 }
 
 /** One document, or one object a line. Empty lines become nulls, so that rows count as lines do. */
 export function parseJson(text: string): unknown {
-  if (!/^\{.*\}[ \t]*[\r\n]\s*\{/.test(text.trimStart())) return parse(text, 'It');
+  if (!/^\{.*\}[ \t]*[\r\n]\s*\{/.test(text.trimStart())) return parseDocument(text);
   const lines = text.trimEnd().split(/\r\n?|\n/, LIMITS.rows + 1);
   checkSize('rows', lines.length);
-  return lines.map((line, index) => (line.trim() ? parse(line, `Line ${index + 1}`) : null));
+  return lines.map((line, index) => (line.trim() ? parseDocument(line, index + 1) : null));
 }
 
 function cellText(value: unknown): string {
@@ -67,7 +85,7 @@ const SHARED_FIELDS = ['season', 'round', 'date', 'gameId', 'teamId'];
 export function jsonTables(value: unknown, outer: JsonObject = {}, part?: string): Table[] {
   if (Array.isArray(value)) {
     if (value.length === 0 || !value.every(Array.isArray)) return [recordTable(value, outer, part)];
-    const table = gridTable(value.map((cells) => cells.map(cellText)));
+    const table = parseGrid(value.map((cells) => cells.map(cellText)));
     return table ? [{ ...table, part }] : [];
   }
   if (!isObject(value)) throw new Unreadable('It holds neither a list nor an object.');

@@ -10,6 +10,11 @@ export const LIMITS = {
   jsonDepth: 8,
   cellLength: 500,
   rounds: 200,
+  seasonClubs: 500,
+  seasonMembers: 10_000,
+  seasonGames: 10_000,
+  seasonAliases: 10_000,
+  nameWords: 10,
 };
 
 export const MEGABYTE = 1_000_000;

@@ -32,8 +32,8 @@ export const placeOf = (sheet: Sheet, entry?: Entry, ...fields: Field[]): Place 
 
 const EMPTY = /^([-–—]*|#?n\/a|na|null|nan|none)$/i;
 
-/** Spaces and the wrappers that keep a spreadsheet from retyping a cell are no part of its value. */
-const tidy = (cell: string): string =>
+/** Strips padding, invisible characters and a spreadsheet's text escapes (`="007"`, `'007`). */
+const normalizeCell = (cell: string): string =>
   /^[\w.]*$/.test(cell)
     ? cell
     : cell
@@ -41,7 +41,7 @@ const tidy = (cell: string): string =>
         .replace(/\s+/g, ' ')
         .trim()
         .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1')
-        .normalize();
+        .normalize('NFKC');
 
 function columnsOf(header: string[]): Map<Field, number> {
   const known = header.flatMap((name, index) => {
@@ -52,24 +52,27 @@ function columnsOf(header: string[]): Map<Field, number> {
   return new Map(known.map(({ field, index }) => [field, index]));
 }
 
-/** Leaves out repeated headers, totals and comments, and refuses rows whose cells have slipped. */
-function dataRows(
+/** Filters out separators, repeated headers, totals and comments, and rejects misaligned rows. */
+function getDataRows(
   { header, rows }: Table,
   kind: Kind,
   file: string,
   report: Report,
 ): Table['rows'] {
   const width = header.findLastIndex((name) => name.trim() !== '') + 1;
-  const needsAll = kind === 'box scores' || kind === 'prices';
+  const requiresAllCells = kind === 'box scores' || kind === 'prices';
   return rows.filter(({ row, cells }) => {
-    const first = cells.find((cell) => cell.trim() !== '')?.trim();
-    if (!first || cells.every((cell, index) => tidy(cell) === tidy(header[index] ?? '')))
+    const first = cells.find((cell) => /[\p{L}\p{N}]/u.test(cell))?.trim();
+    if (
+      !first ||
+      cells.every((cell, index) => normalizeCell(cell) === normalizeCell(header[index] ?? ''))
+    )
       return false;
     if (/^((grand )?totals?:?$|# )/i.test(first))
       return warn(report, { file, row }, `${quote(first)} is no data, and was skipped.`);
-    const spills = cells.slice(header.length).some((cell) => cell.trim() !== '');
-    if (!spills && (cells.length >= width || !needsAll)) return true;
-    const advice = spills
+    const hasExtraCells = cells.slice(header.length).some((cell) => cell.trim() !== '');
+    if (!hasExtraCells && (cells.length >= width || !requiresAllCells)) return true;
+    const advice = hasExtraCells
       ? 'Put quotes around a value that holds the separator.'
       : 'Was the file cut short?';
     return fail(
@@ -112,7 +115,7 @@ export function readSheet(
   file: string,
   report: Report,
 ): Sheet | undefined {
-  const header = table.header.map((name) => tidy(name).slice(0, 100));
+  const header = table.header.map((name) => normalizeCell(name).slice(0, 100));
   const columns = columnsOf(header);
   const name = `${source.name} ${table.part ?? ''}`;
   const saysNobody = header.length === 0 && /injur/i.test(table.part ?? source.name);
@@ -122,7 +125,7 @@ export function readSheet(
   const wanted: Field[] = ['season', ...KINDS[kind]];
   const used = [...columns].filter(([field]) => wanted.includes(field));
   const isUsed = (index: number): boolean => used.some(([, column]) => column === index);
-  const rows = dataRows(table, kind, file, report);
+  const rows = getDataRows(table, kind, file, report);
   if (table.rows.length === 0 && kind !== 'injuries') warn(report, { file }, 'It has no rows.');
   const sheet: Sheet = {
     source,
@@ -148,7 +151,7 @@ export function readSheet(
     readColumn(
       sheet,
       field,
-      rows.map(({ cells }) => tidy(cells[index] ?? '')),
+      rows.map(({ cells }) => normalizeCell(cells[index] ?? '')),
       report,
     );
   }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
-import { fail, type Report } from '../report';
+import { fail, warn, type Report } from '../report';
 import { LIMITS, MEGABYTE } from './limits';
 
 export interface Source {
@@ -14,6 +14,7 @@ export interface Source {
 }
 
 export const SEASON_FILE = 'season.json';
+export const REPORT_FILE = 'report.txt';
 
 /** Leaves out hidden files and the lock files of office programs. */
 export const isVisible = (name: string): boolean => !/^[.~]/.test(name);
@@ -21,7 +22,13 @@ export const isVisible = (name: string): boolean => !/^[.~]/.test(name);
 export const isDataFile = (name: string): boolean =>
   /\.(csv|tsv|json|jsonl|ndjson|xlsx|xls|ods)$/i.test(name);
 
-async function sourcesAt(path: string, label: string, report: Report): Promise<Source[]> {
+/** Warns of a directory entry that is not imported, except for the report of an earlier run. */
+export function warnOfUnreadEntry(report: Report, label: string): void {
+  if (basename(label) === REPORT_FILE) return;
+  warn(report, { file: label }, 'Not read: it is no CSV, JSON or xlsx file.');
+}
+
+async function findSources(path: string, label: string, report: Report): Promise<Source[]> {
   try {
     const stats = await stat(path);
     if (stats.isFile())
@@ -31,7 +38,8 @@ async function sourcesAt(path: string, label: string, report: Report): Promise<S
     for (const name of names) {
       const isSeason = !names.includes(SEASON_FILE) && existsSync(join(path, name, SEASON_FILE));
       if (isDataFile(name) || isSeason)
-        sources.push(...(await sourcesAt(join(path, name), join(label, name), report)));
+        sources.push(...(await findSources(join(path, name), join(label, name), report)));
+      else warnOfUnreadEntry(report, join(label, name));
     }
     return sources;
   } catch (error) {
@@ -53,7 +61,7 @@ export async function listSources(paths: string[], report: Report): Promise<Sour
   const sources = new Map<string, Source>();
   for (const path of paths.map((one) => resolve(one))) {
     const errors = report.errors.length;
-    const found = await sourcesAt(path, basename(path), report);
+    const found = await findSources(path, basename(path), report);
     if (found.length === 0 && report.errors.length === errors)
       fail(report, { file: path }, 'This folder has no CSV, JSON or xlsx file.');
     for (const source of found) sources.set(source.path, source);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { findHeader } from './columns';
 import { checkSize } from './limits';
 
@@ -10,7 +11,11 @@ export interface Table {
 }
 
 /** Drops a grid's empty rows and whatever stands above its header. Undefined if nothing is left. */
-export function gridTable(grid: string[][]): Table | undefined {
+export function parseGrid(grid: string[][]): Table | undefined {
+  checkSize(
+    'cells',
+    sumBy(grid, (cells) => cells.length),
+  );
   const filled = grid.flatMap((cells, index) => {
     const width = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
     checkSize('columns', width);

@@ -1,8 +1,7 @@
 import { sumBy } from 'es-toolkit';
+import { SPREADSHEET_EPOCH } from './dates';
 import { checkSize, CutShort, LIMITS, MEGABYTE, Unreadable } from './limits';
-import { gridTable, type Table } from './table';
-
-const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+import { parseGrid, type Table } from './table';
 
 /** A date comes as the time on the wall, marked UTC, and a duration as a date just after the epoch. */
 function cellText(cell: unknown): string {
@@ -56,7 +55,7 @@ export async function workbookTables(bytes: Buffer): Promise<Table[]> {
     throw new CutShort('It is not a whole .xlsx workbook, or it has a password. Save it again.');
   }
   return sheets.flatMap(({ sheet, data }) => {
-    const table = gridTable(data.map((cells) => cells.map(cellText)));
+    const table = parseGrid(data.map((cells) => cells.map(cellText)));
     return table ? [{ ...table, part: sheet }] : [];
   });
 }

@@ -86,14 +86,3 @@ export async function markAttempted(
     if (numUpdatedRows > 0) await raiseDataVersion(trx);
   });
 }
-
-/** Runs `work` in a transaction once no other process holds the lock of that name. */
-export const exclusively = <Result>(
-  db: Database,
-  lock: string,
-  work: (trx: Database) => Promise<Result>,
-): Promise<Result> =>
-  db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext(${lock}))`.execute(trx);
-    return work(trx);
-  });
