@@ -1,4 +1,3 @@
-import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection';
 import { LIST_KEYS, type RoundForecast, type SeasonData, type SeasonList } from './data';
@@ -15,22 +14,21 @@ export async function seasonIds(db: Database): Promise<string[]> {
   return rows.map((row) => row.seasonId);
 }
 
-/** Renames the columns once a list: the camel-case plugin does it once a row, at twice the time. */
+/**
+ * Selects each column under its camelCase alias, so that the driver's row objects are used as they
+ * are. The camel-case plugin copies every row, which takes longer than the query.
+ */
 async function loadList(db: Database, seasonId: string, list: SeasonList): Promise<object[]> {
-  const query = db
-    .selectFrom(list)
-    .selectAll()
-    .where('seasonId', '=', seasonId)
-    .orderBy(sql.join(LIST_KEYS[list].map((column) => sql.ref(column))));
-  const { rows } = await db.withoutPlugins().executeQuery<Record<string, unknown>>(query.compile());
-  const names = Object.keys(rows[0] ?? {})
-    .filter((column) => column !== 'season_id')
-    .map((column) => ({ column, field: camelCase(column) }));
-  return rows.map((row) => {
-    const renamed: Record<string, unknown> = {};
-    for (const { column, field } of names) renamed[field] = row[column];
-    return renamed;
-  });
+  const query = db.selectFrom(list).where('seasonId', '=', seasonId);
+  const firstRow = await query.selectAll().limit(1).executeTakeFirst();
+  if (!firstRow) return [];
+  const columns = Object.keys(firstRow)
+    .filter((field) => field !== 'seasonId')
+    .map((field) => sql.ref(field).as(sql.raw(`"${field}"`)));
+  const keyColumns = sql.join(LIST_KEYS[list].map((column) => sql.ref(column)));
+  const compiledQuery = query.select(columns).orderBy(keyColumns).compile();
+  const { rows } = await db.withoutPlugins().executeQuery(compiledQuery);
+  return rows;
 }
 
 export async function loadSeason(db: Database, id: string): Promise<SeasonData> {
