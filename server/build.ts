@@ -3,6 +3,12 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from './package.json';
 
+/**
+ * core is TypeScript source. es-toolkit is bundled for tree shaking, since each worker thread would
+ * otherwise load all of it. Every other package is loaded from node_modules.
+ */
+const BUNDLED_PACKAGES = ['@fba/core', 'es-toolkit'];
+
 const outdir = join(import.meta.dirname, 'dist');
 
 await rm(outdir, { recursive: true, force: true });
@@ -16,8 +22,7 @@ await build({
   },
   outdir,
   bundle: true,
-  // Workspaces are TypeScript source, so they go in. Everything else is loaded from node_modules.
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@fba/')),
+  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -6,7 +6,7 @@ import { lastStartedRound, openRound } from '@fba/core/rules/rounds';
 import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { startSession } from '../../server/src/accounts/sessions';
-import { savedLineups } from '../../server/src/db/saved-lineups';
+import { loadSavedLineups } from '../../server/src/db/saved-lineups';
 import { accountOf, publishUser } from '../../server/src/db/users';
 import { DAY, MINUTE, startTestServer } from '../../server/test/harness';
 import { createLineup } from './lineups';
@@ -139,7 +139,7 @@ async function runScenario(user, phones, steps) {
   const outcomes = submittedEdits.map(getOutcome);
   expect(outcomes).not.toContain('lost');
   expect(outcomes).not.toContain('waiting');
-  const stored = sortBy(await savedLineups(server.db, user.id, almanac.league.season.id), ['id']);
+  const stored = sortBy(await loadSavedLineups(server.db, user.id, almanac.league.season.id), ['id']);
   for (const phone of phones) expect(sortBy(phone.getLineups(), ['id'])).toEqual(stored);
 
   // Repeats had no effect: the database equals each accepted edit applied once, in order.

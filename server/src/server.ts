@@ -5,7 +5,7 @@ import { once } from 'es-toolkit';
 import fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { accountHandlers } from './accounts/handlers';
-import { authenticator } from './accounts/sessions';
+import { createAuthenticator } from './accounts/sessions';
 import { BODY_LIMIT_KB, errorHandler } from './http/errors';
 import { serveRoutes } from './http/handlers';
 import { logOptions } from './http/logging';
@@ -51,7 +51,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   app.addHook('onClose', optimizer.close);
 
   const guards = {
-    authenticate: authenticator(services),
+    authenticate: createAuthenticator(services),
     limiterOf: await rateLimiters(app, services.callsPerMinute),
   };
   serveRoutes(app, guards, {

@@ -4,7 +4,7 @@ import type { SavedLineup } from '@fba/core/api/lineups';
 import { hasStarted } from '@fba/core/rules/rounds';
 import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
 import type { Database } from '@fba/server/db/connection';
-import { savedLineups } from '@fba/server/db/saved-lineups';
+import { loadSavedLineups } from '@fba/server/db/saved-lineups';
 import { accountOf, publishUser } from '@fba/server/db/users';
 import { watchSeason } from '@fba/server/season/snapshot';
 import { storeEdit } from '@fba/server/lineups/store';
@@ -29,7 +29,7 @@ export async function seedManager(db: Database, tier: Tier, now: number): Promis
   const user = publishUser(await accountOf(db, manager.email, now), now);
   const snapshot = await watchSeason(db, () => now)();
   const { almanac, league } = snapshot;
-  let saved = await savedLineups(db, user.id, league.season.id);
+  let saved = await loadSavedLineups(db, user.id, league.season.id);
   if (saved.length > 0) return;
 
   await grant(db, manager.email, tier, PLAN_DAYS, now);

@@ -43,7 +43,7 @@ export function accountHandlers(services: Services): Handlers<keyof typeof accou
     },
 
     async me({ session }) {
-      await extendSession(services, session.id);
+      await extendSession(services, session);
       return session.user;
     },
 

@@ -1,6 +1,6 @@
 import type { AccountExport, User } from '@fba/core/api/accounts';
 import type { FastifyBaseLogger } from 'fastify';
-import { savedLineups } from '../db/saved-lineups';
+import { loadSavedLineups } from '../db/saved-lineups';
 import type { Services } from '../services';
 
 /** The reply's shape decides which columns leave: tokens and the stores' ids don't. */
@@ -40,7 +40,7 @@ export async function exportAccount({ db, now }: Services, user: User): Promise<
       purchasedAt: purchase.purchasedAt.toISOString(),
       expiresAt: purchase.expiresAt.toISOString(),
     })),
-    lineups: await savedLineups(db, user.id),
+    lineups: await loadSavedLineups(db, user.id),
     optimizerRuns: runs.map((run) => ({ ...run, createdAt: run.createdAt.toISOString() })),
   };
 }

@@ -1,9 +1,12 @@
 import { subtle, type webcrypto } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { millisecondsInDay } from 'date-fns/constants';
-import { memoize } from 'es-toolkit';
+import { keyBy, memoize } from 'es-toolkit';
 import { jwtVerify, SignJWT } from 'jose';
-import { publishUser, signedOut } from '../db/users';
-import { bearerOf, type Authenticate } from '../http/handlers';
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../db/connection';
+import { publishUser, signedOut, type UserRow } from '../db/users';
+import { bearerOf, type Authenticate, type Session } from '../http/handlers';
 import type { Services } from '../services';
 
 /** A session ends after this long unused. Its token lasts a year, so that a season fits in it. */
@@ -12,6 +15,7 @@ const IDLE_MS = SESSION_IDLE_DAYS * millisecondsInDay;
 const TOKEN_MS = 365 * millisecondsInDay;
 const ISSUER = 'fantasy-basketball-analytics';
 const AUDIENCE = 'session';
+const MAX_CACHED_TOKENS = 10_000;
 
 type SessionServices = Pick<Services, 'db' | 'now' | 'jwtSecret'>;
 
@@ -38,36 +42,70 @@ export async function startSession(
     .sign(await keyOf(jwtSecret));
 }
 
-/** Starts the session's idle time anew, writing at most once a day. */
-export async function extendSession({ db, now }: SessionServices, id: string): Promise<void> {
-  const expiry = now() + IDLE_MS;
+/** Restarts the session's idle timeout, writing at most once a day. */
+export async function extendSession({ db, now }: SessionServices, session: Session): Promise<void> {
+  const expiresAt = now() + IDLE_MS;
+  if (expiresAt - session.expiresAt <= millisecondsInDay) return;
   await db
     .updateTable('sessions')
-    .set({ expiresAt: new Date(expiry) })
-    .where('id', '=', id)
-    .where('expiresAt', '<', new Date(expiry - millisecondsInDay))
+    .set({ expiresAt: new Date(expiresAt) })
+    .where('id', '=', session.id)
     .execute();
 }
 
-export function authenticator({ db, now, jwtSecret }: SessionServices): Authenticate {
-  return async (authorization) => {
-    const at = new Date(now());
-    const claims = await jwtVerify(bearerOf(authorization), await keyOf(jwtSecret), {
+type SessionRow = UserRow & { sessionExpiresAt: Date };
+
+/** The user and expiry of each of `sessionIds`, in order; undefined for an unknown id. */
+async function loadSessions(
+  db: Database,
+  sessionIds: readonly string[],
+): Promise<(SessionRow | undefined)[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select(['sessions.id as sessionId', 'sessions.expiresAt as sessionExpiresAt'])
+    .where('sessions.id', 'in', sessionIds)
+    .execute();
+  const rowsById = keyBy(rows, (row) => row.sessionId);
+  return sessionIds.map((id) => rowsById[id]);
+}
+
+interface Claims {
+  jti: string;
+  exp: number;
+}
+
+/**
+ * A token's signature is verified once, and its row is read on every request, so a sign-out or a
+ * change of plan applies at once on every instance. Requests that arrive together share one query.
+ */
+export function createAuthenticator({ db, now, jwtSecret }: SessionServices): Authenticate {
+  const claimsByToken = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKENS });
+  const sessionLoader = new DataLoader((ids: readonly string[]) => loadSessions(db, ids), {
+    cache: false,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+
+  async function verifyToken(token: string): Promise<Claims> {
+    const { payload } = await jwtVerify<Claims>(token, await keyOf(jwtSecret), {
       algorithms: ['HS256'],
       issuer: ISSUER,
       audience: AUDIENCE,
       requiredClaims: ['exp', 'jti'],
-      currentDate: at,
-    }).catch(() => undefined);
-    const id = claims?.payload.jti;
-    if (!id) throw signedOut();
-    const row = await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .where('sessions.id', '=', id)
-      .where('sessions.expiresAt', '>', at)
-      .executeTakeFirstOrThrow(signedOut);
-    return { id, user: publishUser(row, now()) };
+      currentDate: new Date(now()),
+    }).catch(() => Promise.reject(signedOut()));
+    claimsByToken.set(token, payload);
+    return payload;
+  }
+
+  return async (authorization) => {
+    const token = bearerOf(authorization);
+    const { jti: id, exp } = claimsByToken.get(token) ?? (await verifyToken(token));
+    const row = await sessionLoader.load(id);
+    if (!row) throw signedOut();
+    const expiresAt = row.sessionExpiresAt.getTime();
+    if (now() >= Math.min(expiresAt, exp * 1000)) throw signedOut();
+    return { id, expiresAt, user: publishUser(row, now()) };
   };
 }

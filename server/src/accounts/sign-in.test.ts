@@ -232,6 +232,33 @@ describe('a session', () => {
     }
   });
 
+  test('ends after a year even in use', async () => {
+    const as = await server.signIn();
+    const statuses = [];
+    for (let visit = 0; visit < 5; visit++) {
+      server.clock.advance(73 * DAY);
+      statuses.push((await me(as)).status);
+    }
+    expect(statuses).toEqual([200, 200, 200, 200, 401]);
+  });
+
+  test('resolves to its own user among concurrent requests', async () => {
+    const [first, ended, last] = [
+      await server.signIn(),
+      await server.signIn(),
+      await server.signIn(),
+    ];
+    await server.call('signOut', { as: ended });
+    await Promise.all([first, last].map(me));
+    const replies = await Promise.all([last, ended, first, last].map(me));
+    expect(replies.map(({ body }) => body.id)).toEqual([
+      last.user.id,
+      undefined,
+      first.user.id,
+      last.user.id,
+    ]);
+  });
+
   test('needs our key, algorithm, issuer and audience, and an expiry', async () => {
     const claims = decodeJwt((await server.signIn()).sessionToken);
     const signed = async (changes, alg = 'HS256', key = server.standIns.services.jwtSecret) => ({

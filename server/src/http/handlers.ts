@@ -11,6 +11,8 @@ import type { LimiterOf } from './rate-limits';
 
 export interface Session {
   id: string;
+  /** In milliseconds since the epoch. */
+  expiresAt: number;
   /** With the tier that holds at this moment. */
   user: User;
 }

@@ -27,9 +27,11 @@ export const routeOf = (request: FastifyRequest): string =>
 class RequestLog extends LogController {
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const status = reply.statusCode;
-    const routine = status < 400 && (request.method === 'GET' || request.method === 'OPTIONS');
+    const isRead = request.method === 'GET' || request.method === 'OPTIONS';
+    const level = isRead && status < 400 ? 'debug' : 'info';
+    if (level === 'debug' && request.log.level !== 'debug') return;
     const entry = { route: routeOf(request), status, ms: Math.round(reply.elapsedTime) };
-    request.log[routine ? 'debug' : 'info'](entry, 'request');
+    request.log[level](entry, 'request');
   }
 }
 

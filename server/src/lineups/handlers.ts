@@ -6,10 +6,10 @@ import { toCredits, toTenths } from '@fba/core/rules/money';
 import { bestRoles } from '@fba/core/rules/roles';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../db/connection';
-import { savedLineups } from '../db/saved-lineups';
+import { loadSavedLineups } from '../db/saved-lineups';
 import type { Handlers } from '../http/handlers';
 import type { Context } from '../services';
-import { publishLineups } from './publish';
+import { publishDraft, publishLineups } from './publish';
 import { storeEdit } from './store';
 
 const MAX_KEY_LENGTH = 100;
@@ -77,7 +77,7 @@ async function hasDerivedBank(
   now: number,
 ): Promise<boolean> {
   if (input.bankEntered !== false) return false;
-  const saved = await savedLineups(db, userId, almanac.league.season.id);
+  const saved = await loadSavedLineups(db, userId, almanac.league.season.id);
   return publishLineups(almanac, userId, saved, now).some(
     ({ roundId, bank, bankEntered }) =>
       roundId === input.roundId && bank === input.bank && !bankEntered,
@@ -91,7 +91,7 @@ export const lineupHandlers = ({
 }: Context): Handlers<'lineups' | 'saveLineup' | 'deleteLineup'> => ({
   async lineups({ session: { user } }) {
     const { almanac } = await snapshot();
-    const saved = await savedLineups(db, user.id, almanac.league.season.id);
+    const saved = await loadSavedLineups(db, user.id, almanac.league.season.id);
     return { lineups: publishLineups(almanac, user.id, saved, now()) };
   },
 
@@ -102,6 +102,8 @@ export const lineupHandlers = ({
     const lineup = normalizeLineup(almanac, id, { ...input, bank }, at);
     const edit = { type: 'save', lineup } as const;
     const saved = await storeEdit(db, { user, almanac, now: at, edit, key: editKey(request) });
+    const stored = saved.find((lineup) => lineup.id === id);
+    if (stored?.kind === 'draft') return publishDraft(user.id, stored);
     // A repeated save may find its lineup deleted since.
     return publishLineups(almanac, user.id, saved, at).find((one) => one.id === id) ?? { ok: true };
   },

@@ -4,6 +4,15 @@ import { toCredits } from '@fba/core/rules/money';
 import { fieldedTeams } from '@fba/core/rules/timeline';
 import { v5 as uuidFromName } from 'uuid';
 
+/** The added keys come first: on Node 20, adding keys after a leading spread is many times slower. */
+export const publishDraft = (userId: string, draft: SavedLineup): Lineup => ({
+  userId,
+  source: null,
+  bankEntered: false,
+  fieldedPoints: null,
+  ...draft,
+});
+
 /** A manager's drafts, and the team fielded in each round with its points and credits left. */
 export function publishLineups(
   almanac: Almanac,
@@ -11,11 +20,13 @@ export function publishLineups(
   saved: readonly SavedLineup[],
   now: number,
 ): Lineup[] {
+  // A locked or carried team has no row. Its stable id is this prefix and its round number.
+  const idPrefix = uuidFromName(almanac.league.season.id, userId).slice(0, -3);
   const fielded = fieldedTeams(almanac, saved, now).map(
     ({ round, source, lineup, bank, points }): Lineup => ({
-      ...lineup,
-      id: source === 'recorded' ? lineup.id : uuidFromName(round.id, userId),
       userId,
+      ...lineup,
+      id: source === 'recorded' ? lineup.id : idPrefix + String(round.number).padStart(3, '0'),
       roundId: round.id,
       kind: 'fielded',
       state: 'saved',
@@ -25,14 +36,6 @@ export function publishLineups(
       fieldedPoints: points,
     }),
   );
-  const drafts = saved
-    .filter(({ kind }) => kind === 'draft')
-    .map((draft): Lineup => ({
-      ...draft,
-      userId,
-      source: null,
-      bankEntered: false,
-      fieldedPoints: null,
-    }));
-  return [...fielded, ...drafts];
+  const drafts = saved.filter(({ kind }) => kind === 'draft');
+  return [...fielded, ...drafts.map((draft) => publishDraft(userId, draft))];
 }

@@ -7,7 +7,7 @@ import { openRound, projectionsPending } from '@fba/core/rules/rounds';
 import { membersOf } from '@fba/core/rules/squad';
 import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
 import { range, xor } from 'es-toolkit';
-import { savedLineups } from '../db/saved-lineups';
+import { loadSavedLineups } from '../db/saved-lineups';
 import type { Handlers } from '../http/handlers';
 import type { Context } from '../services';
 import { createPool } from './pool';
@@ -39,7 +39,7 @@ async function prepare(
   if (!round) throw new Refused('round-not-open', 'The season’s last deadline has passed.');
   const [forecasted, saved] = await Promise.all([
     forecast(round.number),
-    savedLineups(db, user.id, league.season.id),
+    loadSavedLineups(db, user.id, league.season.id),
   ]);
   if (!forecasted) throw new Refused('projections-pending', projectionsPending(round.number));
 

@@ -72,28 +72,43 @@ const loadCurrent = (db: Database): Promise<Loaded> =>
       return { version: await dataVersion(trx), season };
     });
 
+/** Shorter than an import takes to exit after its commit, so the next request sees its data. */
+const VERSION_MAX_AGE_MS = 10;
+
 /**
- * Keeps the current season in memory. Each call asks the database for its data version, so an
- * import shows at once on every instance; calls that overlap share one such question.
+ * Keeps the current season in memory, and reloads it when the database's data version changes.
+ * Concurrent calls share one version query, and its result is reused for `VERSION_MAX_AGE_MS`.
  */
 export function watchSeason(db: Database, now: () => number): CurrentSnapshot {
   let loaded: Loaded | undefined;
-  let built: { at: number; snapshot: Snapshot } | undefined;
-  let asking: Promise<Snapshot> | undefined;
+  let checkedAt = -Infinity;
+  let pendingCheck: Promise<void> | undefined;
+  let cached: { snapshot: Snapshot; validAt: number } | undefined;
 
-  async function refresh(): Promise<Snapshot> {
+  async function reloadIfChanged(): Promise<void> {
+    const startTime = performance.now();
     if (!loaded || loaded.version !== (await dataVersion(db))) {
       loaded = await loadCurrent(db);
-      built = undefined;
+      cached = undefined;
     }
-    const at = now();
-    const since = built?.at ?? at;
-    const turned = loaded.season?.rounds.some(
-      (one) => roundState(one, at) !== roundState(one, since),
-    );
-    if (!built || turned) built = { at, snapshot: createSnapshot(db, loaded.season, at) };
-    return built.snapshot;
+    checkedAt = startTime;
   }
 
-  return () => (asking ??= refresh().finally(() => (asking = undefined)));
+  const hasRoundStateChanged = (from: number, to: number): boolean =>
+    from !== to &&
+    (loaded?.season?.rounds ?? []).some(
+      (round) => roundState(round, from) !== roundState(round, to),
+    );
+
+  return async () => {
+    if (performance.now() - checkedAt > VERSION_MAX_AGE_MS) {
+      await (pendingCheck ??= reloadIfChanged().finally(() => (pendingCheck = undefined)));
+    }
+    const time = now();
+    if (!cached || hasRoundStateChanged(cached.validAt, time)) {
+      cached = { snapshot: createSnapshot(db, loaded?.season, time), validAt: time };
+    }
+    cached.validAt = time;
+    return cached.snapshot;
+  };
 }
