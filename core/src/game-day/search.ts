@@ -21,18 +21,25 @@ export interface Search {
   laterGain(court: Court): number;
 }
 
-/** Every court one exchange of roles away, legal or not. */
-function neighbours(roster: Roster, court: Court): Court[] {
+const varyCaptain = (court: Court): Court[] =>
+  court.starters.map((captain) => ({ ...court, captain }));
+
+/** Every court that is one role exchange away from `court`, legal or not. */
+function listNeighbors(roster: Roster, court: Court): Court[] {
   const { starters, sixthMan, captain } = court;
-  const found = benchOf(roster, court).flatMap((reserve) =>
+  const benchSwaps = benchOf(roster, court).flatMap((reserve) =>
     onCourt(court).map((player) => exchange(court, player, reserve)),
   );
-  if (sixthMan) found.push(...starters.map((starter) => exchange(court, starter, sixthMan)));
-  const underEachCaptain = (one: Court): Court[] =>
-    one.starters.map((leader) => ({ ...one, captain: leader }));
+  const sixthManSwaps = sixthMan
+    ? starters.map((starter) => exchange(court, starter, sixthMan))
+    : [];
   return [
-    ...underEachCaptain(court),
-    ...found.flatMap((one) => (one.captain === captain ? one : underEachCaptain(one))),
+    ...varyCaptain(court),
+    ...[...benchSwaps, ...sixthManSwaps].flatMap((swapped) =>
+      swapped.captain === captain ? swapped : varyCaptain(swapped),
+    ),
+    // Promoting the sixth man may pay off only if he also becomes captain.
+    ...sixthManSwaps.map((swapped) => ({ ...swapped, captain: sixthMan })),
   ];
 }
 
@@ -98,7 +105,7 @@ export function createSearch(roster: Roster): Search {
     const value = (court: Court): number =>
       roughly(court) - COST_OF_A_CHANGE * countChanges(current, court);
     for (let best = maxBy([guess, ...otherFormations(current)], value) ?? guess; ;) {
-      const rivals = [current, ...neighbours(roster, best)].filter((rival) =>
+      const rivals = [current, ...listNeighbors(roster, best)].filter((rival) =>
         isLegal(roster, current, rival, 0),
       );
       const changes = countChanges(current, best);

@@ -1,66 +1,61 @@
+import { range, zipObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { bestRoles } from '../../rules/roles';
-import { BENCH, team } from './teams';
+import { BENCH_RULES, getPosition } from '../../rules/test/fixtures';
+import { createTeam } from './teams';
 
-/** Guards, forwards and centers, with formations that they can fill. */
-export const FULL_SIZE = [
-  [[4, 4, 2], BENCH.bench.formations],
-  [
-    [4, 4, 2],
-    ['3-1-1', '1-3-1', '3-0-2'],
-  ],
-  [
-    [3, 3, 3],
-    ['2-2-1', '1-1-3', '3-2-0'],
-  ],
+/** `counts` is the number of guards, forwards and centers. */
+export const FULL_SIZE_SHAPES = [
+  { counts: [4, 4, 2], formations: BENCH_RULES.bench.formations },
+  { counts: [4, 4, 2], formations: ['3-1-1', '1-3-1', '3-0-2'] },
+  { counts: [3, 3, 3], formations: ['2-2-1', '1-1-3', '3-2-0'] },
 ];
-export const SMALL = [
-  [
-    [2, 2, 2],
-    ['1-1-1', '2-1-0', '1-2-0'],
-  ],
-  [
-    [3, 2, 1],
-    ['2-0-1', '1-2-0'],
-  ],
-  [
-    [3, 3, 1],
-    ['2-1-1', '1-2-1'],
-  ],
-  [[2, 1, 1], ['1-1-1']],
-  [[2, 2, 1], ['2-2-1']],
+export const SMALL_SHAPES = [
+  { counts: [2, 2, 2], formations: ['1-1-1', '2-1-0', '1-2-0'] },
+  { counts: [3, 2, 1], formations: ['2-0-1', '1-2-0'] },
+  { counts: [3, 3, 1], formations: ['2-1-1', '1-2-1'] },
+  { counts: [2, 1, 1], formations: ['1-1-1'] },
+  { counts: [2, 2, 1], formations: ['2-2-1'] },
 ];
 
-export const points = fc.integer({ min: -40, max: 400 }).map((tenths) => tenths / 10);
+export const pointsArbitrary = fc.integer({ min: -40, max: 400 }).map((tenths) => tenths / 10);
 
-export const gameDay = (days) =>
+export const createDayArbitrary = (dayCount) =>
   fc.oneof(
-    { weight: 12, arbitrary: fc.integer({ min: 1, max: days }) },
+    { weight: 12, arbitrary: fc.integer({ min: 1, max: dayCount }) },
     { weight: 1, arbitrary: fc.constantFrom('moved', 'none') },
   );
 
-/** Teams of these shapes under various rules, in any valid roles. */
-export const teams = (shapes, player) =>
-  fc.noBias(
-    fc
-      .record({
-        shape: fc.constantFrom(...shapes),
-        multiplier: fc.constantFrom(0.5, 0.5, 0.5, 0, 1, null),
-        captainMultiplier: fc.constantFrom(2, 2, 2, 1.5, 1),
-        players: fc.array(fc.tuple(player, fc.nat(99)), { minLength: 10, maxLength: 10 }),
-      })
-      .map(({ shape: [counts, formations], multiplier, captainMultiplier, players }) => {
-        const bench = multiplier === null ? null : { multiplier, formations };
-        const rules = { ...BENCH, bench, captainMultiplier };
-        const ids = counts.flatMap((count, at) =>
-          Array.from({ length: count }, (_, n) => `${'gfc'[at]}${n + 1}`),
-        );
-        const made = team(rules, Object.fromEntries(ids.map((id, at) => [id, players[at][0]])));
-        const shuffled = ids.map((id, at) => ({
-          id,
-          position: made.market.get(id).slot,
-          value: players[at][1],
-        }));
-        return { ...made, selection: { ...made.selection, ...bestRoles(rules, shuffled) } };
-      }),
-  );
+/** A player for `createTeam`, with any kind of fixture in a round of up to four game days. */
+export const playerArbitrary = fc.tuple(
+  fc.oneof({ weight: 12, arbitrary: createDayArbitrary(4) }, fc.constant('unknown')),
+  pointsArbitrary,
+  fc.nat(10),
+  fc.constantFrom(1, 0.95, 0.42, 0),
+);
+
+/** Teams of the given shapes, under various multipliers, in random valid roles. */
+export function createTeamArbitrary(shapes, player) {
+  const parameters = fc.record({
+    shape: fc.constantFrom(...shapes),
+    multiplier: fc.constantFrom(0.5, 0.5, 0.5, 0, 1, null),
+    captainMultiplier: fc.constantFrom(2, 2, 2, 1.5, 1),
+    players: fc.array(player, { minLength: 10, maxLength: 10 }),
+    roleValues: fc.array(fc.nat(99), { minLength: 10, maxLength: 10 }),
+  });
+  return fc
+    .noBias(parameters)
+    .map(({ shape, multiplier, captainMultiplier, players, roleValues }) => {
+      const bench = multiplier === null ? null : { multiplier, formations: shape.formations };
+      const rules = { ...BENCH_RULES, bench, captainMultiplier };
+      const ids = ['g', 'f', 'c'].flatMap((prefix, index) =>
+        range(1, shape.counts[index] + 1).map((number) => prefix + number),
+      );
+      const ratedPlayers = ids.map((id, index) => ({
+        id,
+        position: getPosition(id),
+        value: roleValues[index],
+      }));
+      return createTeam(rules, zipObject(ids, players), bestRoles(rules, ratedPlayers));
+    });
+}

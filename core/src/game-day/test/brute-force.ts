@@ -1,100 +1,82 @@
-import { brokenRules } from '../../rules/lineup';
+/** An independent statement of the rules between game days, solved by exhaustive search. */
+import { uniq, uniqBy } from 'es-toolkit';
 import { roleOf } from '../../rules/roles';
 import { lineupPoints } from '../../rules/scoring';
+import { listValidSelections } from '../../rules/test/selections';
 
-/** The game between game days, stated again from its rules and solved by trying everything. */
+/** The players with an entry in `scores`, and those whose score is fixed at the deadline. */
+const getPlayedIds = ({ projections, selection }, scores) =>
+  selection.playerIds.filter((id) => scores.has(id) || projections.get(id).fixture !== 'scheduled');
 
-const subsets = (items, size) =>
-  size === 0
-    ? [[]]
-    : items.flatMap((item, at) =>
-        subsets(items.slice(at + 1), size - 1).map((rest) => [item, ...rest]),
-      );
-
-export const hasValidRoles = ({ rules, market }, selection) =>
-  brokenRules({ rules, market, round: 1, budget: Infinity, previous: selection }, selection).every(
-    ({ code }) => code !== 'roles' && code !== 'captain',
-  );
-
-function allSelections(team) {
-  const { rules, selection } = team;
-  const { playerIds } = selection;
-  if (!rules.bench) return playerIds.map((captainId) => ({ ...selection, captainId }));
-  const size = rules.bench.formations[0].split('-').reduce((sum, count) => sum + Number(count), 0);
-  return subsets(playerIds, size).flatMap((starters) => {
-    const reserves = playerIds.filter((id) => !starters.includes(id));
-    const found = (reserves.length > 0 ? reserves : [null]).flatMap((sixthManId) => {
-      const benchIds = reserves.filter((id) => id !== sixthManId);
-      return starters.map((captainId) => ({ ...selection, captainId, sixthManId, benchIds }));
-    });
-    return hasValidRoles(team, found[0]) ? found : [];
-  });
-}
-
-/** Who has played can't come off the bench, become captain, or change between the five and sixth man. */
-export const mayChange = ({ rules }, from, to, played) =>
-  played.every(
+/** A player who has played keeps his role or goes to the bench, and does not become captain. */
+export const isLegalChange = (team, from, to, scores) =>
+  getPlayedIds(team, scores).every(
     (id) =>
-      ['bench', roleOf(rules, from, id)].includes(roleOf(rules, to, id)) &&
+      ['bench', roleOf(team.rules, from, id)].includes(roleOf(team.rules, to, id)) &&
       (to.captainId !== id || from.captainId === id),
   );
 
-/** Those with a score, and those whose score the deadline settles. */
-export const playedOf = ({ projections, selection }, scores) =>
-  selection.playerIds.filter((id) => scores.has(id) || projections.get(id).fixture !== 'scheduled');
-
-export const totalOf = ({ rules, projections }, selection, scores) =>
+/** The total of `selection`, with projections for the members who are not in `scores`. */
+export const getTotal = ({ rules, projections }, selection, scores) =>
   lineupPoints(rules, selection, (id) => ({
     points: scores.get(id) ?? projections.get(id).expectedPoints,
     moved: projections.get(id).fixture === 'moved',
   }));
 
-/** The players of each game day that is still to come. */
-export function daysLeft({ projections, selection }, scores) {
-  const dateOf = (id) => projections.get(id).gameDay;
-  const waiting = selection.playerIds.filter((id) => dateOf(id) && !scores.has(id));
-  const dates = [...new Set(waiting.map(dateOf))].sort();
-  return dates.map((date) => waiting.filter((id) => dateOf(id) === date));
+/** The player ids of each remaining game day. */
+export function getRemainingDays({ projections, selection }, scores = new Map()) {
+  const getGameDay = (id) => projections.get(id).gameDay;
+  const remainingIds = selection.playerIds.filter((id) => getGameDay(id) && !scores.has(id));
+  const dates = uniq(remainingIds.map(getGameDay)).sort();
+  return dates.map((date) => remainingIds.filter((id) => getGameDay(id) === date));
 }
 
-/** The exact mean over players with no spread, who either play and make their figure or score 0. */
-function overOutcomes(team, [id, ...others], scores, valueOf) {
-  if (!id) return valueOf(scores);
+/** The exact expectation of `evaluate(scores)` when each of `ids` scores either `pointsIfPlays` or 0. */
+function getExpectation(team, ids, scores, evaluate) {
+  if (ids.length === 0) return evaluate(scores);
+  const [id, ...otherIds] = ids;
   const { playProbability, pointsIfPlays } = team.projections.get(id);
-  const branch = (chance, points) =>
-    chance && chance * overOutcomes(team, others, new Map(scores).set(id, points), valueOf);
-  return branch(playProbability, pointsIfPlays) + branch(1 - playProbability, 0);
+  const weighOutcome = (probability, points) =>
+    probability === 0
+      ? 0
+      : probability * getExpectation(team, otherIds, new Map(scores).set(id, points), evaluate);
+  return weighOutcome(playProbability, pointsIfPlays) + weighOutcome(1 - playProbability, 0);
 }
 
-/** Exact expected totals under the best play, and under any given way of playing. */
-export function bruteForce(team) {
-  const selections = allSelections(team);
+/** The expected total of playing the next day with `selection`, then `evaluateNext(newScores)`. */
+function evaluateDay(team, selection, scores, evaluateNext) {
+  const days = getRemainingDays(team, scores);
+  if (days.length <= 1) return getTotal(team, selection, scores);
+  return getExpectation(team, days[0], scores, evaluateNext);
+}
 
-  /** Going into the next game day with this selection, and then doing `atBreak`. */
-  function goingIn(selection, scores, atBreak = best) {
-    const [today, tomorrow] = daysLeft(team, scores);
-    if (!tomorrow) return totalOf(team, selection, scores);
-    return overOutcomes(team, today, scores, (after) => atBreak(selection, after));
-  }
+/** The exact expected total of starting with `selection` and applying `policy` after each day. */
+export const evaluatePolicy = (team, policy, selection, scores = new Map()) =>
+  evaluateDay(team, selection, scores, (newScores) =>
+    evaluatePolicy(team, policy, policy(selection, newScores), newScores),
+  );
 
-  /** `current` is null before the deadline. */
-  function best(current, scores) {
-    const played = playedOf(team, scores);
-    let options = selections.filter((one) => !current || mayChange(team, current, one, played));
-    const [today, tomorrow] = daysLeft(team, scores);
-    if (tomorrow) {
-      // The roles of those who play later can all be changed again.
-      const bound = (one) =>
-        [...played, ...today].map((id) => roleOf(team.rules, one, id) + (one.captainId === id));
-      options = [...new Map(options.map((one) => [bound(one).join(), one])).values()];
-    }
-    return Math.max(...options.map((one) => goingIn(one, scores)));
-  }
+/** The expected total of optimal play. `initialSelection` is null before the deadline. */
+export function findOptimalTotal(team, initialSelection = null, initialScores = new Map()) {
+  const selections = listValidSelections(team);
 
-  const following = (advise, selection, scores) =>
-    goingIn(selection, scores, (current, after) =>
-      following(advise, advise(current, after), after),
+  function search(current, scores) {
+    const days = getRemainingDays(team, scores);
+    // The roles of later players can change again, so selections that differ only there are equal.
+    const committedIds = [...getPlayedIds(team, scores), ...(days[0] ?? [])];
+    const getKey = (selection) =>
+      committedIds
+        .map((id) => [roleOf(team.rules, selection, id), selection.captainId === id])
+        .join();
+    const legal = selections.filter(
+      (next) => !current || isLegalChange(team, current, next, scores),
     );
+    const candidates = days.length > 1 ? uniqBy(legal, getKey) : legal;
+    const totals = candidates.map((next) =>
+      evaluateDay(team, next, scores, (newScores) => search(next, newScores)),
+    );
+    return Math.max(...totals);
+  }
 
-  return { best, goingIn, following };
+  return search(initialSelection, initialScores);
 }
