@@ -14,31 +14,37 @@ export interface Replay {
   baseline: PlayedRound[][];
 }
 
-const MOST_STARTS = 10;
+const MAX_START_COUNT = 10;
 
 /**
  * Both managers play the last of `seasons` to its last processed round, once from each round of the
- * first half. Round 1 is left out, because the baseline has no averages before it.
+ * first half. Round 1 is excluded, because the baseline has no averages before it.
  */
 export function replaySeason(seasons: SeasonData[]): Replay {
   const season = seasons.at(-1);
-  if (!season) throw new Error('There is no season to replay. Name a season’s folder.');
+  if (!season) throw new Error('No season to replay: pass a directory that contains season.json.');
   const { league, history } = publishSeason(season, Infinity);
   const almanac = createAlmanac(league, history);
-  const finished = league.rounds.filter(({ number, state }) => number > 1 && state === 'processed');
-  const rounds = finished.filter(({ number }) => almanac.market(number).size > 0);
+  const processedRounds = league.rounds.filter(
+    ({ number, state }) => number > 1 && state === 'processed',
+  );
+  // The market of an earlier round falls back on later prices, which a manager could not have known.
+  const rounds = processedRounds.filter(({ number }) =>
+    season.prices.some((price) => price.round <= number),
+  );
   if (rounds.length === 0) {
-    const lack = finished.length > 0 ? 'prices for its finished rounds' : 'scores after round 1';
-    throw new Error(`${season.rules.label} can’t be replayed: it has no ${lack}.`);
+    const missingData =
+      processedRounds.length > 0 ? 'prices for its processed rounds' : 'scores after round 1';
+    throw new Error(`Cannot replay season ${season.rules.id}: it has no ${missingData}.`);
   }
 
-  const numbers = rounds.map(({ number }) => number);
-  const forecasts = forecastRounds(seasons, numbers);
-  const eves = rounds.map((round) =>
+  const roundNumbers = rounds.map(({ number }) => number);
+  const forecasts = forecastRounds(seasons, roundNumbers);
+  const roundInputs = rounds.map((round) =>
     eveOf(season, almanac, round, forecasts.get(round.number)?.projections ?? []),
   );
-  const starts = range(clamp(Math.floor(rounds.length / 2), 1, MOST_STARTS));
-  const runsOf = (manager: Manager): PlayedRound[][] =>
-    starts.map((start) => playRounds(almanac, eves.slice(start), manager));
-  return { season, advised: runsOf(advisedManager), baseline: runsOf(baselineManager) };
+  const startIndexes = range(clamp(Math.floor(rounds.length / 2), 1, MAX_START_COUNT));
+  const playRuns = (manager: Manager): PlayedRound[][] =>
+    startIndexes.map((index) => playRounds(almanac, roundInputs.slice(index), manager));
+  return { season, advised: playRuns(advisedManager), baseline: playRuns(baselineManager) };
 }
