@@ -111,6 +111,14 @@ describe('the import folder', () => {
     expect(processedRounds(await stored())).toEqual([1, 2]);
   });
 
+  test('has a failed batch imported again from its archive, subdirectories included', async () => {
+    const directory = folderOf({ 'round-1/a.csv': csv('name,team,FPT', 'Charlie,ARL,7') });
+    const { movedTo } = await ingestAndArchive(database.db, directory, [], { now });
+    const aliases = folderOf({ 'aliases.csv': csv('alias,id', 'Charlie,a1') });
+    await ingestAndArchive(database.db, directory, [movedTo, aliases], { now });
+    expect((await stored()).statLines).toMatchObject([{ playerId: 'a1', round: 1 }]);
+  });
+
   test('is archived when it is passed as a path', async () => {
     const directory = folderOf({ 'a.json': shortLines(1) });
     await ingestAndArchive(database.db, directory, [directory], { now });

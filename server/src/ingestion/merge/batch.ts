@@ -5,7 +5,7 @@ import type { Batch } from '../read/batch';
 import { placeOf, type Sheet } from '../read/sheet';
 import { fail, quote, type Report } from '../report';
 import { emptySeason } from './draft';
-import { findSeason, hintReader, type Hints } from './hints';
+import { findSeason, createHintResolver, type Hints } from './hints';
 import { mergeSeason, type MergedSeason } from './season';
 
 export interface MergeOptions extends Hints {
@@ -36,23 +36,27 @@ function sortIntoSeasons(
   options: Hints,
   report: Report,
 ): Sheet[] {
-  const folders = new Map(
+  const seasonsByDirectory = new Map(
     batch.seasons.map(({ source, rules }) => [dirname(source.path), rules?.id]),
   );
-  const hintsOf = hintReader(batch.sheets, options, report);
-  // A file dropped with one season's folder is for that season; with several, it has to say.
-  const [dropped] = folders.values();
-  const usual =
-    folders.size > 1
+  const resolveHints = createHintResolver(batch.sheets, options, report);
+  // With one season directory in the batch, that season is the default. With several there is none.
+  const [batchSeason] = seasonsByDirectory.values();
+  const defaultSeason =
+    seasonsByDirectory.size > 1
       ? undefined
-      : (dropped ?? (oldestFirst(seasons).at(-1) ?? seasons.at(-1))?.rules.id);
+      : (batchSeason ?? (oldestFirst(seasons).at(-1) ?? seasons.at(-1))?.rules.id);
 
   return batch.sheets.flatMap((read) => {
-    const folder = dirname(read.source.path);
-    const sheet = { ...read, inSeasonFolder: folders.has(folder) };
+    const directory = dirname(read.source.path);
+    const sheet = { ...read, inSeasonFolder: seasonsByDirectory.has(directory) };
     // Its season file has errors, so its rows have nothing to be matched with.
-    if (sheet.inSeasonFolder && !folders.get(folder)) return [];
-    const { round, season = usual } = hintsOf(sheet, folders.get(folder));
+    if (sheet.inSeasonFolder && !seasonsByDirectory.get(directory)) return [];
+    const {
+      round,
+      isRoundShared,
+      season = defaultSeason,
+    } = resolveHints(sheet, seasonsByDirectory.get(directory));
     const parts = rowsById(
       sheet.entries,
       (entry) => entry.round?.seasonId ?? entry.season ?? season,
@@ -62,14 +66,14 @@ function sortIntoSeasons(
     return [...parts].flatMap(([name, entries]) => {
       const seasonId = name && findSeason(seasons, name);
       if (!seasonId) {
-        const place =
+        const location =
           name === season ? placeOf(sheet) : placeOf(sheet, entries[0], 'season', 'round');
-        fail(report, place, noSuchSeason(name, seasons));
+        fail(report, location, noSuchSeason(name, seasons));
         return [];
       }
       const summary = { ...sheet.summary, seasonId, rounds: [], rows: entries.length };
       report.files.push(summary);
-      return [{ ...sheet, headers: { ...sheet.headers }, entries, round, summary }];
+      return [{ ...sheet, headers: { ...sheet.headers }, entries, round, isRoundShared, summary }];
     });
   });
 }

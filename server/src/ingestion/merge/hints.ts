@@ -26,49 +26,59 @@ export function findSeason(seasons: SeasonData[], text: string): string | undefi
   return season?.rules.id;
 }
 
-const tellsOfGames = ({ kind }: Sheet): boolean => kind === 'box scores' || kind === 'games';
+const ROUND_IN_NAME =
+  /(?:(before|after)[ _-]*)?(?<![a-z\d])(?:round|rd|r)[ _-]*(\d{1,3})(?![\da-z])/;
 
-/** From "round-17" or "R17". The market "after round 17" is the one before round 18. */
-function roundInName(sheet: Sheet): number | undefined {
-  const { part = '', source, inSeasonFolder } = sheet;
-  const pattern = /(after[ _-]*)?(?<![a-z\d])(?:round|rd|r)[ _-]*(\d{1,3})(?![\da-z])/i;
-  const names = [part, source.name, inSeasonFolder ? '' : source.label];
-  const [, after, digits] = pattern.exec(names.join('/')) ?? [];
-  return digits === undefined
-    ? undefined
-    : Number(digits) + (after && !tellsOfGames(sheet) ? 1 : 0);
+type RoundHint = Pick<Sheet, 'round' | 'isRoundShared'>;
+
+/** Parses "round-17" or "R17". For data other than games, "after round 17" means round 18. */
+function parseRoundInName({ kind }: Sheet, name: string, isShared: boolean): RoundHint | undefined {
+  const [, qualifier, digits] = ROUND_IN_NAME.exec(name.toLowerCase()) ?? [];
+  if (digits === undefined) return undefined;
+  const isNextRound = qualifier === 'after' && kind !== 'box scores' && kind !== 'games';
+  return { round: Number(digits) + (isNextRound ? 1 : 0), isRoundShared: isShared && !qualifier };
 }
 
 /**
- * Gives each sheet of a batch its hints, from its name, its folder's season file and the command.
- * An option serves the files whose names don't say; with one file, it can only be meant for that.
+ * Returns a function that derives a sheet's hints from its name, its directory and `options`. A name
+ * takes precedence over an option, except in a batch of one file.
  */
-export function hintReader(
+export function createHintResolver(
   sheets: Sheet[],
   options: Hints,
   report: Report,
-): (sheet: Sheet, folderSeason?: string) => Hints {
-  const isAlone = new Set(sheets.map((sheet) => sheet.source)).size === 1;
-  const hasScores = sheets.some(({ kind }) => kind === 'box scores');
+): (sheet: Sheet, directorySeason?: string) => Hints & RoundHint {
+  const isSingleFile = new Set(sheets.map((sheet) => sheet.source)).size === 1;
+  const scoreSources = new Set(
+    sheets.filter(({ kind }) => kind === 'box scores').map(({ source }) => source),
+  );
 
-  return (sheet, folderSeason) => {
-    function choose<Value>(named: Value | undefined, option: Value | undefined): Value | undefined {
-      const value = isAlone ? (option ?? named) : (named ?? option);
-      if (named !== undefined && option !== undefined && named !== option)
+  return (sheet, directorySeason) => {
+    function selectHint<Value>(
+      fromName: Value | undefined,
+      fromOption: Value | undefined,
+    ): Value | undefined {
+      const value = isSingleFile ? (fromOption ?? fromName) : (fromName ?? fromOption);
+      if (fromName !== undefined && fromOption !== undefined && fromName !== fromOption)
         warn(
           report,
           placeOf(sheet),
-          `Its name says ${named} and the command says ${option}: ${value} was used.`,
+          `Its name says ${fromName} and the command says ${fromOption}: ${value} was used.`,
         );
       return value;
     }
-    // Prices, injuries and transfers that come with a round's scores are news for the next round.
-    const roundOption = hasScores && !tellsOfGames(sheet) ? undefined : options.round;
-    const { name, path } = sheet.source;
+
+    const { name, path, label } = sheet.source;
+    const nameHint =
+      parseRoundInName(sheet, sheet.part ?? '', false) ??
+      parseRoundInName(sheet, name, scoreSources.has(sheet.source)) ??
+      parseRoundInName(sheet, sheet.inSeasonFolder ? '' : dirname(label), true);
     return {
-      round: choose(roundInName(sheet), roundOption),
+      round: selectHint(nameHint?.round, options.round),
+      isRoundShared: nameHint?.isRoundShared ?? true,
       season:
-        choose(yearsIn(name) ?? folderSeason, options.season) ?? yearsIn(basename(dirname(path))),
+        selectHint(yearsIn(name) ?? directorySeason, options.season) ??
+        yearsIn(basename(dirname(path))),
     };
   };
 }

@@ -1,6 +1,7 @@
 import {
   after,
   attempt,
+  before,
   csv,
   FOLDER,
   imported,
@@ -124,6 +125,35 @@ describe('the round of a file that names none', () => {
       tenthsOf(result, 'a1', 1),
       tenthsOf(result, 'a1', 2),
     ]).toEqual([5, 100, 120]);
+  });
+
+  test.each([
+    { source: '--round', directory: 'drop', options: { round: 1 } },
+    { source: 'a directory name', directory: 'round-1', options: {} },
+  ])(
+    'prices that share $source with an old round’s scores change only the round after it',
+    async ({ directory, options }) => {
+      const files = {
+        [`${directory}/scores.csv`]: csv('playerId,FPT', 'a1,7'),
+        [`${directory}/prices.csv`]: csv('playerId,price', 'a1,11'),
+      };
+      const result = await imported(season, files, { now: before(4), ...options });
+      const prices = result.prices.filter(({ entityId }) => entityId === 'a1');
+      expect(prices).toMatchObject([
+        { round: 1, tenths: 100 },
+        { round: 2, tenths: 110 },
+      ]);
+    },
+  );
+
+  test('--round applies unchanged to prices when the scores name another round', async () => {
+    const files = { 'scores.json': shortLines(1), 'prices.csv': prices };
+    expect(tenthsOf(await imported(season, files, { round: 3 }), 'a1', 3)).toBe(120);
+  });
+
+  test('price changes that share --round with scores are the changes over that round', async () => {
+    const files = { 'scores.json': shortLines(1), 'changes.csv': csv('playerId,change', 'a1,0.4') };
+    expect(tenthsOf(await imported(season, files, { round: 1 }), 'a1', 2)).toBe(104);
   });
 
   test('with every deadline past, prices are for the round after the last processed one', async () => {

@@ -84,15 +84,17 @@ export function mergePriceMoves(draft: Draft, sheet: Sheet, moves: PriceMove[]):
     );
 }
 
-/** A list of prices is the market before its round; one with changes tells of the round itself. */
+/** Whether `sheet` gives the price changes over its round, rather than the prices before it. */
+export const hasPriceMoves = ({ headers }: Sheet): boolean =>
+  Boolean(headers.oldPrice || headers.newPrice || (headers.priceChange && !headers.price));
+
 export function mergePrices(draft: Draft, sheet: Sheet): void {
   const match = createMatcher(draft, sheet);
   const isRepeat = repeatGuard(draft, sheet);
-  const { oldPrice, newPrice, priceChange, price } = sheet.headers;
-  const tellsMoves = Boolean(oldPrice ?? newPrice ?? (price ? undefined : priceChange));
-  const roundOf = marketRound(draft, sheet, tellsMoves ? undefined : comingRound(draft));
+  const hasMoves = hasPriceMoves(sheet);
+  const roundOf = marketRound(draft, sheet, hasMoves ? undefined : comingRound(draft));
   const moves: PriceMove[] = [];
-  if (!tellsMoves) ignoreColumn(sheet, 'priceChange');
+  if (!hasMoves) ignoreColumn(sheet, 'priceChange');
 
   for (const entry of sheet.entries) {
     const round = roundOf(entry);
@@ -106,7 +108,7 @@ export function mergePrices(draft: Draft, sheet: Sheet): void {
     if (isRepeat(entry, `${member.name} (${member.id}) in round ${round}`, 'playerId', 'name'))
       continue;
     noteRound(sheet, round);
-    if (tellsMoves) moves.push({ entry, member, round });
+    if (hasMoves) moves.push({ entry, member, round });
     else if (entry.price !== undefined) {
       const club = clubOfRow(draft, found, round, () => placeOf(sheet, entry, 'teamId'));
       setPrice(draft, member, round, toTenths(entry.price), club);

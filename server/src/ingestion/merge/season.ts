@@ -9,7 +9,7 @@ import { closeDraft, openDraft, type Draft } from './draft';
 import { mergeGames, tooEarly } from './fixtures';
 import { mergeInjuries } from './injuries';
 import { checkPoints, settlePoints } from './points';
-import { mergePrices } from './prices';
+import { hasPriceMoves, mergePrices } from './prices';
 import { markProcessed, scoreSeason } from './processing';
 import { mergeAliases, mergeClubs, mergeRoster, retireReplacedCoaches } from './rosters';
 
@@ -56,6 +56,11 @@ export function mergeSeason(
     if (early) fail(report, place, early);
   }
 
+  // A round that rosters share with box scores is the scores' round, so the rosters ignore it.
+  if (getSheets('box scores').length > 0) {
+    for (const sheet of getSheets('players', 'coaches'))
+      if (sheet.isRoundShared) sheet.round = undefined;
+  }
   for (const sheet of getSheets('players')) mergeRoster(draft, sheet, stored.players.length === 0);
   for (const sheet of getSheets('coaches')) mergeRoster(draft, sheet, stored.coaches.length === 0);
   retireReplacedCoaches(draft);
@@ -71,6 +76,13 @@ export function mergeSeason(
   checkPoints(draft, origins);
   settlePoints(draft, origins);
   if (report.ok) markProcessed(draft);
+
+  // Prices and injuries that share a round with its box scores were saved after it.
+  for (const sheet of getSheets('prices', 'injuries')) {
+    const { round = 0, isRoundShared } = sheet;
+    if (isRoundShared && draft.attempted.has(round) && !hasPriceMoves(sheet))
+      sheet.round = round + 1;
+  }
   for (const sheet of getSheets('prices').filter((one) => !hasRoundAndClub(one)))
     mergePrices(draft, sheet);
   mergeInjuries(draft, getSheets('injuries'));

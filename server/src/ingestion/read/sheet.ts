@@ -20,6 +20,8 @@ export interface Sheet {
   entries: Entry[];
   /** The round of rows that name none. */
   round?: number;
+  /** `round` comes from a name or an option that also covers other sheets. */
+  isRoundShared?: boolean;
   inSeasonFolder?: boolean;
   summary: FileSummary;
 }

@@ -34,10 +34,17 @@ async function findSources(path: string, label: string, report: Report): Promise
     if (stats.isFile())
       return [{ path, name: basename(path), label, size: stats.size, modifiedAt: stats.mtimeMs }];
     const sources: Source[] = [];
-    const names = (await readdir(path)).filter(isVisible).sort(byName);
-    for (const name of names) {
-      const isSeason = !names.includes(SEASON_FILE) && existsSync(join(path, name, SEASON_FILE));
-      if (isDataFile(name) || isSeason)
+    const entries = (await readdir(path, { withFileTypes: true }))
+      .filter(({ name }) => isVisible(name))
+      .sort((a, b) => byName(a.name, b.name));
+    const hasSeasonFile = entries.some(({ name }) => name === SEASON_FILE);
+    const hasReport = entries.some(({ name }) => name === REPORT_FILE);
+    for (const entry of entries) {
+      const { name } = entry;
+      const isSeason = !hasSeasonFile && existsSync(join(path, name, SEASON_FILE));
+      // A batch in done/ or failed/ keeps the subdirectories that it was imported with.
+      const isArchived = hasReport && entry.isDirectory();
+      if (isDataFile(name) || isSeason || isArchived)
         sources.push(...(await findSources(join(path, name), join(label, name), report)));
       else warnOfUnreadEntry(report, join(label, name));
     }
