@@ -11,7 +11,7 @@ import { loadSavedLineups } from '../db/saved-lineups';
 import type { Handlers } from '../http/handlers';
 import type { Context } from '../services';
 import { createPool } from './pool';
-import { lineupsOf, pose } from './pose';
+import { getLineups, pose } from './pose';
 import { resultOf, type Run } from './result';
 
 const ALTERNATIVES = 3;
@@ -65,7 +65,7 @@ export function startOptimizer(context: Context): Optimizer {
       const { problem, baseLineupId } = run;
       const { maxChanges } = problem;
       const [solution] = await pool.run({ problem, variants: [{ maxChanges, count: 1 }] });
-      const result = resultOf(run, lineupsOf(solution!)[0], maxChanges);
+      const result = resultOf(run, getLineups(solution!)[0], maxChanges);
       await context.db
         .insertInto('optimizerRuns')
         .values({
@@ -96,12 +96,12 @@ export function startOptimizer(context: Context): Optimizer {
           ...limits.map((limit) => ({ maxChanges: limit, count: 1 })),
         ],
       });
-      const [best] = lineupsOf(own!);
+      const [best] = getLineups(own!);
       return {
         byTrades: stepped.flatMap((solution, index) =>
           'lineups' in solution ? resultOf(run, solution.lineups[0], limits[index]!) : [],
         ),
-        alternatives: lineupsOf(ranking!)
+        alternatives: getLineups(ranking!)
           .filter((lineup) => !sameMembers(lineup, best))
           .slice(0, ALTERNATIVES)
           .map((lineup) => resultOf(run, lineup, maxChanges)),

@@ -1,108 +1,85 @@
 import { squadSize } from '@fba/core/rules/squad';
-import { sumBy } from 'es-toolkit';
-import { contendersOf } from './contenders';
-import { allOf, atMost, limitsOf, type Resource } from './limits';
-import { flatPart, isTrade, weightedPart } from './objectives';
-import type { Candidate, Problem } from './problem';
-import { fullWeight, seatingsOf, type Seat } from './seatings';
+import { combineConstraints, type CapacitySet, type Resource } from './constraints';
+import type { Candidate } from './problem';
+import type { Scoring } from './scoring';
+import { getMaxAbsolute, getTotalWeight, type SearchSpace } from './search-space';
+import type { WeightPattern } from './weight-patterns';
 
-/** In a seat, this comes to `flat + perWeight × the seat's weight`. */
-interface Quantity {
-  flat: number;
+/** A linear function of the role weight. */
+interface Term {
+  constant: number;
   perWeight: number;
 }
 
-export const inSeat = ({ flat, perWeight }: Quantity, { weight }: Seat): number =>
-  flat + perWeight * weight;
+interface Usage extends Term {
+  resourceIndex: number;
+}
 
+/** A candidate's coefficients in the objective and the constraints. */
 export interface Item {
   candidate: Candidate;
-  /** The objective, and below it the expected points, as one whole number. */
-  merit: Quantity;
-  /** His trade, and below it his price, as a fraction. A lineup's fractions add up to less than 1. */
-  outlay: number;
-  uses: (Quantity & { resource: number })[];
-}
-
-/** One way to seat a squad, with one cap for each resource. Every valid lineup fits some case. */
-export interface Case {
-  seats: Seat[];
-  caps: number[];
-  /** Taken off the merit of each lineup of this case. */
-  penalty: number;
-}
-
-/** What the search works on. A lineup's score is its merit less its outlay. */
-export interface Model {
-  /** Slot by slot, each in the order in which its seats are filled. */
-  items: Item[];
-  cases: Case[];
-  /** The smallest difference between two scores. */
-  grain: number;
-  /** No score is further from 0. */
-  reach: number;
-}
-
-function usesOf(candidate: Candidate, resources: Resource[]): Item['uses'] {
-  const uses: Item['uses'] = [];
-  resources.forEach(({ amount, weighted }, resource) => {
-    const used = amount(candidate);
-    if (used > 0)
-      uses.push({ flat: weighted ? 0 : used, perWeight: weighted ? used : 0, resource });
-  });
-  return uses;
+  value: Term;
+  tieBreakCost: number;
+  /** Non-zero usages only. */
+  usages: Usage[];
 }
 
 /**
- * The model for a problem's `count` best lineups. `floor` is the least that the sum of points times
- * seat weights may come to.
+ * The input of the search. A feasible lineup assigns `items`, in order, to one of `patterns`, and
+ * stays within one of `capacitySets`. Its score is value minus tie-break cost minus penalty.
  */
-export function modelOf(problem: Problem, count: number, floor?: number): Model {
-  const { rules, objective } = problem;
-  const contenders = contendersOf(problem, count);
-  const largest = (figure: (one: Candidate) => number): number =>
-    contenders.reduce((most, one) => Math.max(most, Math.abs(figure(one))), 0);
-  const moved = contenders.filter((one) => one.moved);
-  const seatings = seatingsOf(rules, (slot) => moved.filter((one) => one.slot === slot).length);
-  const totalWeight = (seats: Seat[]): number => sumBy(seats, ({ weight }) => weight);
-  const heaviest = Math.max(...seatings.map(totalWeight));
-  const size = squadSize(rules);
+export interface Model {
+  resultCount: number;
+  items: Item[];
+  patterns: WeightPattern[];
+  /** Penalties are in units of value. */
+  capacitySets: CapacitySet[];
+  resolution: number;
+  /** An upper bound on the absolute value of any score. */
+  maxMagnitude: number;
+}
 
-  // Each step of the order of results outweighs all that the steps below it can add up to.
-  const topPoints = largest(({ points }) => points);
-  const lead = objective === 'points' ? 0 : 2 * topPoints * heaviest + 1;
-  const tradeOutlay = problem.budget + 1;
-  const grain = 2 ** -Math.ceil(Math.log2((size + 1) * tradeOutlay));
-  const meritOf = (one: Candidate): Quantity => ({
-    flat: lead * flatPart(objective, one),
-    perWeight: lead * weightedPart(objective, one) + one.points,
+export const evaluateTerm = ({ constant, perWeight }: Term, weight: number): number =>
+  constant + perWeight * weight;
+
+function createItem(candidate: Candidate, scoring: Scoring, resources: Resource[]): Item {
+  const usages: Usage[] = [];
+  resources.forEach(({ getUsage, isWeighted }, resourceIndex) => {
+    const usage = getUsage(candidate);
+    if (usage === 0) return;
+    usages.push({
+      constant: isWeighted ? 0 : usage,
+      perWeight: isWeighted ? usage : 0,
+      resourceIndex,
+    });
   });
-
-  const limit = allOf(limitsOf(problem, contenders));
-  // A floor on the points is a cap on how far they fall short of the top player's.
-  const shortfall: Resource = { amount: ({ points }) => topPoints - points, weighted: true };
-  const limitFor = (weight: number): typeof limit =>
-    floor === undefined ? limit : allOf([limit, atMost(topPoints * weight - floor, shortfall)]);
-
-  const { resources } = limitFor(heaviest);
-  const items = contenders.map((candidate) => ({
+  const value = scoring.getValue(candidate);
+  return {
     candidate,
-    merit: meritOf(candidate),
-    outlay: ((isTrade(problem, candidate) ? tradeOutlay : 0) + candidate.tenths) * grain,
-    uses: usesOf(candidate, resources),
+    value: scoring.isWeighted
+      ? { constant: 0, perWeight: value }
+      : { constant: value, perWeight: 0 },
+    tieBreakCost: scoring.getTieBreakCost(candidate),
+    usages,
+  };
+}
+
+export function buildModel(space: SearchSpace, scoring: Scoring): Model {
+  const { problem, resultCount, candidates, patterns } = space;
+  const combined = combineConstraints(space.constraints);
+  const capacitySets = combined.capacitySets.map(({ capacities, penalty }) => ({
+    capacities,
+    penalty: penalty * scoring.penaltyScale,
   }));
-  const perPoint = lead * fullWeight(rules);
-  const cases = seatings.flatMap((seats) =>
-    limitFor(totalWeight(seats)).allowances.map(({ caps, penalty }) => ({
-      seats,
-      caps,
-      penalty: penalty * perPoint,
-    })),
-  );
-  const reach =
-    heaviest * largest((one) => meritOf(one).perWeight) +
-    size * largest((one) => meritOf(one).flat) +
-    cases.reduce((most, { penalty }) => Math.max(most, penalty), 0) +
-    1;
-  return { items, cases, grain, reach };
+  const totalWeight = scoring.isWeighted ? getTotalWeight(space) : squadSize(problem.rules);
+  const maxValue = totalWeight * getMaxAbsolute(candidates, scoring.getValue);
+  const maxPenalty = getMaxAbsolute(capacitySets, ({ penalty }) => penalty);
+  return {
+    resultCount,
+    items: candidates.map((candidate) => createItem(candidate, scoring, combined.resources)),
+    patterns,
+    capacitySets,
+    resolution: scoring.resolution,
+    maxMagnitude: maxValue + maxPenalty + 1,
+  };
 }

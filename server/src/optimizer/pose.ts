@@ -30,9 +30,9 @@ export interface Posed {
 const noValidLineup = (reason: string): Refused =>
   new Refused('no-valid-lineup', `No valid lineup—loosen forced players. ${reason}`);
 
-/** A solution's lineups, or else its obstacle as a refusal. */
-export function lineupsOf(solution: Solution): [Selection, ...Selection[]] {
-  if ('obstacle' in solution) throw noValidLineup(solution.obstacle);
+/** Throws `Refused` with code `no-valid-lineup` if `solution` is infeasible. */
+export function getLineups(solution: Solution): [Selection, ...Selection[]] {
+  if ('infeasibilityReason' in solution) throw noValidLineup(solution.infeasibilityReason);
   return solution.lineups;
 }
 

@@ -8,7 +8,7 @@ import { roundPoints } from '@fba/core/rules/scoring';
 import { EMPTY_SELECTION, membersOf, SLOTS } from '@fba/core/rules/squad';
 import { tradesBetween } from '@fba/core/rules/trades';
 import { orderBy } from 'es-toolkit';
-import { arrange } from './objectives';
+import { assignRoles } from './objectives';
 import { memberOf, type Posed, type Situation } from './pose';
 import { reasonFor, type Party } from './reasons';
 
@@ -52,7 +52,7 @@ function pairsOf(run: Run, squad: Squad): Pair[] {
 
 function pointsOfSquad({ standing, projections, request }: Run, ids: string[]): number {
   const members = ids.map((id) => memberOf(standing.market.get(id)!, projections.get(id)));
-  const selection = arrange(standing.rules, request.objective, members);
+  const selection = assignRoles(standing.rules, request.objective, members);
   return expectedPoints(standing.rules, projections, selection);
 }
 

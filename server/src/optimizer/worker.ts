@@ -1,5 +1,5 @@
 import type { Problem } from './problem';
-import { solve, type Solution } from './solve';
+import { solveProblem, type Solution } from './solve';
 
 /** A problem, and the limits at which to solve it. Its candidates cross to the worker only once. */
 export interface Job {
@@ -8,5 +8,5 @@ export interface Job {
 }
 
 export default function work({ problem, variants }: Job): Solution[] {
-  return variants.map(({ maxChanges, count }) => solve({ ...problem, maxChanges }, count));
+  return variants.map(({ maxChanges, count }) => solveProblem({ ...problem, maxChanges }, count));
 }

@@ -7,8 +7,8 @@ import type { Standing } from '@fba/core/rules/lineup';
 import { expectedPoints } from '@fba/core/rules/outlook';
 import { maxBy } from 'es-toolkit';
 import { optimize } from '../optimizer/optimize';
-import { lineupsOf, pose } from '../optimizer/pose';
-import { solve } from '../optimizer/solve';
+import { getLineups, pose } from '../optimizer/pose';
+import { solveProblem } from '../optimizer/solve';
 import type { Eve } from './eve';
 
 interface Entry {
@@ -36,7 +36,7 @@ export const advisedManager: Manager = {
     const { rules, market } = standing;
     const situation = { standing, projections: forecast, gameDays: round.gameDays };
     const { problem } = pose(situation, 'ultra', MOST_POINTS);
-    const entries = lineupsOf(solve(problem, LINEUPS_SHOWN)).map((picked): Entry => {
+    const entries = getLineups(solveProblem(problem, LINEUPS_SHOWN)).map((picked): Entry => {
       const { arrangement, gain } = planGameDays(rules, market, forecast, picked);
       return { picked, fielded: arrangement, plannedGain: gain };
     });
