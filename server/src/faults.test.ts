@@ -14,7 +14,7 @@ import { getReleaseSettings, startServerProcess } from '../test/server-process';
 import { startTcpProxy } from '../test/tcp-proxy';
 import { startSession } from './accounts/sessions';
 import { smtpMailer } from './adapters/smtp';
-import { connect } from './db/connection';
+import { connect, POOL_SIZE } from './db/connection';
 import { watchSeason } from './season/snapshot';
 
 const jwtSecret = randomBytes(32).toString('hex');
@@ -189,6 +189,18 @@ test('a server killed in mid-write keeps what it acknowledged, and the retry is 
   expect(await getLineups(as)).toMatchObject([{ name: 'first' }]);
   expect((await server.call('saveLineup', second)).status).toBe(200);
   expect(await getLineups(as)).toMatchObject([{ name: 'second' }]);
+});
+
+test('a request that gets no free connection is refused as busy', async () => {
+  const db = connect(server.databaseUrl, 2000);
+  const instance = await server.startInstance({ db });
+  const callWithConnectionsHeld = (count) =>
+    count === 0
+      ? instance.call('health')
+      : db.connection().execute(() => callWithConnectionsHeld(count - 1));
+  const reply = await callWithConnectionsHeld(POOL_SIZE);
+  await db.destroy();
+  expect(reply).toMatchObject(refusal('busy'));
 });
 
 test('a mail server that refuses connections gives a clear error until it is back', async () => {

@@ -11,6 +11,8 @@ export type Tables = AccountTables & LeagueTables & LineupTables;
 /** A connection pool, or a transaction on one. */
 export type Database = Kysely<Tables>;
 
+export const POOL_SIZE = 10;
+
 /**
  * When a host or the network fails without closing a connection, TCP takes minutes to hours to
  * notice. With these options PostgreSQL releases that connection's locks after `timeoutMs`, and the
@@ -31,7 +33,8 @@ const getTimeoutOptions = (timeoutMs: number): pg.PoolConfig => ({
 export function connect(url: string, timeoutMs?: number): Database {
   const pool = new pg.Pool({
     connectionString: url,
-    connectionTimeoutMillis: 5000,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: timeoutMs ?? 5000,
     ...(timeoutMs && getTimeoutOptions(timeoutMs)),
   });
   // A dropped connection fails the query that holds it, and the pool opens a new one. Without

@@ -10,3 +10,7 @@ const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .+ 
 
 export const isDatabaseOutage = ({ code, message, syscall }: NodeJS.ErrnoException): boolean =>
   syscall === 'connect' || OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message);
+
+/** True if the query timed out in the pool's queue, because every connection stayed in use. */
+export const isPoolExhausted = ({ message }: Error): boolean =>
+  message === 'timeout exceeded when trying to connect';

@@ -2,13 +2,15 @@ import { refusalStatus, Refused } from '@fba/core/api/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { outage } from '../adapters/outage';
 import type { Monitor } from '../adapters/sentry';
-import { isDatabaseOutage } from '../db/outage';
+import { isDatabaseOutage, isPoolExhausted } from '../db/outage';
 import { routeOf, withoutSecrets } from './logging';
 
 export const BODY_LIMIT_KB = 64;
 
-function refusalFor(error: FastifyError | Refused): Refused | undefined {
+function toRefusal(error: FastifyError | Refused): Refused | undefined {
   if (error instanceof Refused) return error;
+  if (isPoolExhausted(error))
+    return new Refused('busy', 'Our server is busy. Try again in a moment.');
   if (isDatabaseOutage(error)) return outage('Our database', error);
   if (error.statusCode === 413) {
     return new Refused('too-large', `A request may hold ${BODY_LIMIT_KB} kB at most.`);
@@ -24,7 +26,7 @@ export const errorHandler =
   (monitor: Monitor | undefined) =>
   (error: FastifyError | Refused, request: FastifyRequest, reply: FastifyReply): void => {
     const route = routeOf(request);
-    let refusal = refusalFor(error);
+    let refusal = toRefusal(error);
     if (!refusal) {
       request.log.error({ err: error, route }, 'request failed');
       monitor?.report(withoutSecrets(error), route);
