@@ -83,7 +83,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   const status = useSubscription().data;
   const offerings = useQuery({
     queryKey: ['offerings'],
-    queryFn: () => services.purchases.getOfferings(),
+    async queryFn() {
+      const products = await services.purchases.getOfferings();
+      if (products.length === 0) throw new Error('The store has no plans on sale right now.');
+      return products;
+    },
     enabled: online,
     gcTime: 0,
   });
@@ -100,6 +104,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   const trialDays =
     offering?.trial && status?.trialEligible !== false ? PRODUCTS[offering.productId].trialDays : 0;
   const current = offering !== undefined && status?.plan?.renewsAs === offering.productId;
+  // A pending or undelivered purchase can complete while this screen is still open.
+  const isDelivered = status?.plan?.renewsAs === buying.variables;
 
   const start = (wish: Parameters<typeof buying.mutate>[0]): void => {
     if (!signedIn) return navigation.navigate('Welcome');
@@ -126,7 +132,12 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
       footer={
         <>
           {buying.error && <Notice tone="bad">{buying.error.message}</Notice>}
-          {buying.data && <Notice>{buying.data.message}</Notice>}
+          {buying.data &&
+            (isDelivered ? (
+              <Notice tone="good">Your purchase is confirmed.</Notice>
+            ) : (
+              <Notice>{buying.data.message}</Notice>
+            ))}
           {offering && (
             <>
               <Text

@@ -1,6 +1,7 @@
 import type { SignedIn } from '@fba/core/api/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
+import { isFinal } from '../../data/client';
 import { shownLineups } from '../../data/outbox';
 import { useRuntime } from '../../data/runtime-context';
 import { goBack, type ScreenProps } from '../../navigation/routes';
@@ -13,15 +14,17 @@ import { EmailSignIn } from './email-sign-in';
 import { Page } from './page';
 
 export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const { session, device, services, syncAccount } = useRuntime();
+  const { session, device, services, refresh } = useRuntime();
   const { apple } = services;
   const token = route.params?.token;
 
   /** A newcomer goes on to Onboarding; anyone in the middle of something goes back to it. */
-  const enter = async (signedIn: SignedIn): Promise<void> => {
+  const completeSignIn = async (signedIn: SignedIn): Promise<void> => {
     await session.signIn(signedIn);
-    await syncAccount();
     const { outbox, workbench } = session.state.getState();
+    // Only the lineups are awaited: the refresh also calls the store, which has no timeout.
+    void refresh();
+    await outbox?.sync();
     const hasLineups = outbox && shownLineups(outbox.state.getState()).length > 0;
     const interrupted = workbench.getState().plan || navigation.getState().routes.length > 2;
     if (hasLineups || interrupted) goBack(navigation);
@@ -30,7 +33,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
 
   const { mutate: openLink, ...link } = useMutation({
     mutationFn: (token: string) =>
-      session.call('verifyEmailSignIn', { input: { token } }).then(enter),
+      session.call('verifyEmailSignIn', { input: { token } }).then(completeSignIn),
   });
   useEffect(() => {
     if (token) openLink(token);
@@ -40,7 +43,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
     async mutationFn() {
       const { nonce } = await session.call('appleNonce');
       const input = await apple?.signIn(nonce);
-      if (input) await enter(await session.call('appleSignIn', { input }));
+      if (input) await completeSignIn(await session.call('appleSignIn', { input }));
     },
   });
 
@@ -55,11 +58,16 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
       message="Forecasts with their reasons, and the best trades for your budget, before every deadline."
     >
       {link.error && token && (
-        <Notice tone="bad" action={{ label: 'Retry', onPress: () => openLink(token) }}>
+        <Notice
+          tone="bad"
+          action={
+            isFinal(link.error) ? undefined : { label: 'Retry', onPress: () => openLink(token) }
+          }
+        >
           {link.error.message}
         </Notice>
       )}
-      {link.isPending ? <Skeleton rows={2} /> : <EmailSignIn onSignedIn={enter} />}
+      {link.isPending ? <Skeleton rows={2} /> : <EmailSignIn onSignedIn={completeSignIn} />}
       {apple && <apple.Button onPress={() => withApple.isPending || withApple.mutate()} />}
       {withApple.error && (
         <Notice tone="bad" action={{ label: 'Retry', onPress: withApple.mutate }}>
