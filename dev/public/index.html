@@ -26,6 +26,16 @@
         width: 100%;
         height: 100%;
       }
+      /*
+       * A phone keeps the layout of a covered screen or inactive tab, and does not draw it. In a
+       * browser the stack sets display: none, where FlashList measures every row as 0 px and mounts
+       * them all, and inactive tabs are drawn behind the active one.
+       */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

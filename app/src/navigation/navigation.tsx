@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../data/runtime-context';
+import { GameDayPlanScreen } from '../features/creator/game-day-plan-screen';
 import { PickerScreen } from '../features/creator/picker-screen';
 import { RecordScreen } from '../features/creator/record-screen';
 import { CompareDraftsScreen } from '../features/drafts/compare-drafts-screen';
@@ -65,6 +66,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="GameDay" component={GameDayScreen} />
+        <Stack.Screen name="GameDayPlan" component={GameDayPlanScreen} />
         <Stack.Screen name="Draft" component={DraftScreen} />
         <Stack.Screen name="CompareDrafts" component={CompareDraftsScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />

@@ -19,6 +19,7 @@ export type Screens = {
   Picker: { place: number; recording?: string };
   Optimizer: undefined;
   GameDay: undefined;
+  GameDayPlan: undefined;
   Draft: { id: string };
   CompareDrafts: { roundId: string };
   Player: { id: string };

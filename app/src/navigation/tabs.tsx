@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { CreatorScreen } from '../features/creator/creator-screen';
 import { DraftsScreen } from '../features/drafts/drafts-screen';
 import { InsightsScreen } from '../features/insights/insights-screen';
@@ -29,6 +30,8 @@ const TABS: { name: keyof Tabs; label: string; icon: Icon; screen: () => ReactEl
   { name: 'Insights', label: 'Insights', icon: TrendingUp, screen: InsightsScreen },
   { name: 'Settings', label: 'Settings', icon: SlidersHorizontal, screen: SettingsScreen },
 ];
+
+const PRELOAD_INTERVAL_MS = 400;
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -69,6 +72,14 @@ function TabButton({
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const preloadTab = useLatestCallback((name: keyof Tabs) => navigation.preload(name));
+  // The tabs mount one at a time after startup, so that the first visit to each has nothing to render.
+  useEffect(() => {
+    const timers = TABS.map(({ name }, index) =>
+      setTimeout(() => preloadTab(name), (index + 1) * PRELOAD_INTERVAL_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [preloadTab]);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab, index) => (

@@ -61,19 +61,22 @@ interface Props {
   projections: Projections;
   selection: Selection;
   onArrange?: (arrangement: Selection) => void;
+  /** Rendered when the plan has no steps, as in a round with one game day. */
+  fallback?: ReactElement;
 }
 
-/** Whom to start and captain first, and what to do after each game day. Nothing in a one-day round. */
+/** Whom to start and captain first, and what to do after each game day. */
 export function GameDayPlan({
   market,
   projections,
   selection,
   onArrange,
+  fallback,
 }: Props): ReactElement | null {
   const season = useSeason();
   const { rules } = season;
   const { arrangement, gain, steps } = planGameDays(rules, market, projections, selection);
-  if (steps.length === 0) return null;
+  if (steps.length === 0) return fallback ?? null;
   const name = (id: string | null): string => shortNameOf(season, id);
   return (
     <Card title="Game-day plan" aside={<Pill tone="good" label={`${signed(gain)} expected`} />}>

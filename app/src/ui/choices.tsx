@@ -24,9 +24,10 @@ const useStyles = themedStyles((theme) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     minHeight: 34,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     borderRadius: radius.round,
     backgroundColor: theme.raised,
     borderWidth: 1,

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { PHONE_WIDTH, radius, space, themedStyles } from './theme';
 
@@ -12,6 +13,8 @@ const useStyles = themedStyles((theme) => ({
   divider: { height: 1, backgroundColor: theme.line },
 }));
 
+const gapStyles = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
   grow?: boolean;
@@ -19,7 +22,7 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, grow, style, ...props }: StackProps): ReactElement {
   const styles = useStyles();
-  return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -36,7 +39,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap: space[gap] },
+        gapStyles[gap],
         grow && styles.grow,
         spread && styles.spread,
         wrap && styles.wrap,

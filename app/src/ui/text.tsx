@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { font, useTheme, type Tone } from './theme';
+import { font, themedStyles, type Tone } from './theme';
 
 const type = (
   fontSize: number,
@@ -33,6 +33,17 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 
+const useToneStyles = themedStyles((theme) => ({
+  text: { color: theme.text },
+  quiet: { color: theme.quiet },
+  accent: { color: theme.accent },
+  good: { color: theme.good },
+  bad: { color: theme.bad },
+  caution: { color: theme.caution },
+  ultra: { color: theme.ultra },
+  onFill: { color: theme.onFill },
+}));
+
 interface Props extends TextProps {
   kind?: keyof typeof kinds;
   tone?: Tone;
@@ -51,7 +62,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const color = useTheme()[tone ?? (kind === 'note' ? 'quiet' : 'text')];
+  const toneStyle = useToneStyles()[tone ?? (kind === 'note' ? 'quiet' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={kind === 'hero' || kind === 'title' || kind === 'tiny' ? 1.2 : 1.6}
@@ -61,7 +72,7 @@ export function Text({
         numeric && styles.numeric,
         center && styles.center,
         grow && styles.grow,
-        { color },
+        toneStyle,
         style,
       ]}
     />

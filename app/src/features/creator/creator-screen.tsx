@@ -12,14 +12,15 @@ import { useOpenInCreator, usePlan, type Plan } from '../../parts/plan';
 import { Countdown } from '../../parts/rounds';
 import { useSaving } from '../../parts/saving';
 import { Screen } from '../../parts/screen';
-import { Button } from '../../ui/button';
+import { Button, MenuItem } from '../../ui/button';
 import { CalendarClock, Lock, Pencil, Plus } from '../../ui/icons';
-import { Row } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { openMenu } from '../../ui/sheet';
 import { Empty, Notice } from '../../ui/states';
+import { space } from '../../ui/theme';
 import { tell, tellFailure } from '../../ui/toasts';
 import { BudgetBar } from './budget-bar';
-import { Editor, problemsWith } from './editor';
+import { Editor, emptyPlaces, problemsWith } from './editor';
 import { Problems } from './problems';
 
 function Actions({ plan, locked }: { plan: Plan; locked: boolean }): ReactElement {
@@ -87,6 +88,7 @@ function ReadOnlyActions({ plan }: { plan: Plan }): ReactElement {
 
 export function CreatorScreen(): ReactElement {
   const season = useSeason();
+  const navigator = useNavigator();
   const plan = usePlan();
   const projections = useProjections(plan?.round.number);
   if (!plan) {
@@ -124,6 +126,16 @@ export function CreatorScreen(): ReactElement {
         <Editor work={plan} projections={projections.data} />
       )}
       <Concerns round={round} team={selectionOn(board)} />
+      {!readOnly && round.gameDays.length > 1 && emptyPlaces(board) === 0 && (
+        <Card style={{ paddingVertical: space.xs }}>
+          <MenuItem
+            icon={projections.status === 'locked' ? Lock : CalendarClock}
+            label="Game-day plan"
+            note={`Make the most of ${round.gameDays.length} game days`}
+            onPress={() => navigator.navigate('GameDayPlan')}
+          />
+        </Card>
+      )}
       {projections.status === 'pending' && (
         <Notice icon={CalendarClock}>{`${projections.message}.`}</Notice>
       )}

@@ -13,6 +13,7 @@ import { usePlan } from '../../parts/plan';
 import { Screen } from '../../parts/screen';
 import { dotted, ROLE_NAMES } from '../../parts/words';
 import { Chip } from '../../ui/choices';
+import { Deferred } from '../../ui/deferred';
 import { Pill } from '../../ui/figures';
 import { figure } from '../../ui/format';
 import { tellFailure } from '../../ui/toasts';
@@ -54,13 +55,13 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const members = offered.filter(
     ({ id, price }) => !taken.includes(id) && toTenths(price ?? 0) <= ceiling,
   );
-  const noteOf = recording
+  const getNote = recording
     ? (member: Member) =>
         dotted(season.team(member.teamId)?.shortName, `${figure(member.price)} cr`)
     : undefined;
   const holder = offered.find(({ id }) => id === place.id);
 
-  const shortfallOf = (id: string): string | undefined => {
+  const getShortfall = (id: string): string | undefined => {
     const short = (standing.market.get(id)?.tenths ?? 0) - funds;
     return short > 0 ? `${formatTenths(short)} credits short` : undefined;
   };
@@ -93,27 +94,29 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
       aside={empty > 1 && <Pill label={`${empty} to go`} />}
     >
       {search === '' && (
-        <PlaceActions work={work} index={index} note={holder && noteOf?.(holder)} />
+        <PlaceActions work={work} index={index} note={holder && getNote?.(holder)} />
       )}
-      <MemberList
-        members={members}
-        projections={projections}
-        offered={['injury', 'maxPrice', 'teamId']}
-        search={search}
-        onSearch={setSearch}
-        onPick={pick}
-        noteOf={noteOf}
-        obstacleOf={shortfallOf}
-        chips={
-          funds < Infinity && (
-            <Chip
-              label="Affordable"
-              on={affordableOnly}
-              onPress={() => setAffordableOnly(!affordableOnly)}
-            />
-          )
-        }
-      />
+      <Deferred>
+        <MemberList
+          members={members}
+          projections={projections}
+          offered={['injury', 'maxPrice', 'teamId']}
+          search={search}
+          onSearch={setSearch}
+          onPick={pick}
+          getNote={getNote}
+          getWarning={getShortfall}
+          chips={
+            funds < Infinity && (
+              <Chip
+                label="Affordable"
+                on={affordableOnly}
+                onPress={() => setAffordableOnly(!affordableOnly)}
+              />
+            )
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

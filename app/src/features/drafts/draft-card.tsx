@@ -31,6 +31,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.card,
   },
   locked: { borderColor: theme.good },
+  dragging: { borderColor: theme.accent },
   // In a browser a touch that starts on the grip would otherwise scroll the page.
   grip: {
     alignItems: 'center',
@@ -64,7 +65,12 @@ export function DraftFigures({ round, draft }: Props): ReactElement {
   );
 }
 
-export function DraftCard({ round, draft, onDrag }: Props & { onDrag?: () => void }): ReactElement {
+export function DraftCard({
+  round,
+  draft,
+  isDragging,
+  onDrag,
+}: Props & { isDragging: boolean; onDrag?: () => void }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const season = useSeason();
@@ -83,7 +89,14 @@ export function DraftCard({ round, draft, onDrag }: Props & { onDrag?: () => voi
   const show = (): void => navigator.navigate('Draft', { id: draft.id });
 
   return (
-    <Card aria-label={draft.name} style={[styles.card, draft.state === 'locked' && styles.locked]}>
+    <Card
+      aria-label={draft.name}
+      style={[
+        styles.card,
+        draft.state === 'locked' && styles.locked,
+        isDragging && styles.dragging,
+      ]}
+    >
       <Row>
         <Touch onPress={show} style={{ flex: 1 }}>
           <Text kind="heading">{draft.name || 'Unnamed draft'}</Text>
@@ -97,7 +110,12 @@ export function DraftCard({ round, draft, onDrag }: Props & { onDrag?: () => voi
         </Touch>
         <DraftState draft={draft} />
         {onDrag && (
-          <Touch aria-label="Drag to reorder" onPressIn={onDrag} style={styles.grip}>
+          <Touch
+            aria-label="Drag to reorder"
+            aria-busy={isDragging}
+            onPressIn={onDrag}
+            style={styles.grip}
+          >
             <GripVertical size={20} color={theme.quiet} />
           </Touch>
         )}

@@ -18,6 +18,7 @@ import { Screen } from '../../parts/screen';
 import { TradeRow } from '../../parts/trade-row';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/choices';
+import { Deferred } from '../../ui/deferred';
 import { Lock, Share } from '../../ui/icons';
 import { Card, Divider, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
@@ -77,19 +78,21 @@ function DraftPage({ round, draft }: { round: Round; draft: SavedLineup }): Reac
       <Card>
         <DraftFigures round={round} draft={draft} />
       </Card>
-      <Court
-        board={boardOf(rules, market, draft)}
-        round={round}
-        figures={planningFigures(standing, projections)}
-      />
-      {projections && !readOnly && (
-        <GameDayPlan
-          market={market}
-          projections={projections}
-          selection={draft}
-          onArrange={(arranged) => openInCreator(round, arranged, draft.id)}
+      <Deferred>
+        <Court
+          board={boardOf(rules, market, draft)}
+          round={round}
+          figures={planningFigures(standing, projections)}
         />
-      )}
+        {projections && !readOnly && (
+          <GameDayPlan
+            market={market}
+            projections={projections}
+            selection={draft}
+            onArrange={(arranged) => openInCreator(round, arranged, draft.id)}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 }

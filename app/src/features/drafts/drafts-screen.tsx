@@ -65,10 +65,11 @@ function RoundDrafts({ round }: { round: Round }): ReactElement {
           data={drafts}
           keyExtractor={({ id }) => id}
           containerStyle={{ flex: 1 }}
-          renderItem={({ item, drag }) => (
+          renderItem={({ item, drag, isActive }) => (
             <DraftCard
               round={round}
               draft={item}
+              isDragging={isActive}
               onDrag={readOnly || drafts.length < 2 ? undefined : drag}
             />
           )}

@@ -14,7 +14,7 @@ import { Missing } from '../../parts/missing';
 import { PremiumBlock } from '../../parts/premium';
 import { useSaving } from '../../parts/saving';
 import { Screen } from '../../parts/screen';
-import { dotted, nameOf, ROLE_NAMES, shortNameOf } from '../../parts/words';
+import { dotted, nameOf, ROLE_NAMES } from '../../parts/words';
 import { Button } from '../../ui/button';
 import { Input } from '../../ui/field';
 import { Pill } from '../../ui/figures';
@@ -23,16 +23,11 @@ import { Card, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { tell } from '../../ui/toasts';
+import { MoveRow } from './move-row';
 import { scoreFrom, useTypedScores } from './typed-scores';
 
 /** Scores can be negative, and iOS's decimal pad has no minus key. */
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-const VERBS = {
-  starter: ['Start', 'in place of'],
-  sixthMan: ['Make', 'sixth man in place of'],
-  captain: ['Captain', 'in place of'],
-};
 
 function BetweenDays({
   team,
@@ -120,11 +115,8 @@ function BetweenDays({
           aside={moves.length > 0 && <Pill tone="good" label={`${signed(gain)} expected`} />}
         >
           {moves.length === 0 && <Text kind="figure">No change</Text>}
-          {moves.map(({ role, inId, outId }) => (
-            <Text key={role + inId}>
-              {VERBS[role][0]} <Text kind="strong">{shortNameOf(season, inId)}</Text>{' '}
-              {VERBS[role][1]} {shortNameOf(season, outId)}
-            </Text>
+          {moves.map((move) => (
+            <MoveRow key={move.role + move.inId} move={move} projections={projections} />
           ))}
           <Text kind="note">{`Expected for the round: ${figure(expectedPoints)} points.`}</Text>
           {moves.length > 0 && <Button kind="primary" label="Record as fielded" onPress={save} />}

@@ -6,11 +6,13 @@ import { PremiumBlock } from '../../parts/premium';
 import { Screen } from '../../parts/screen';
 import { freshness } from '../../parts/words';
 import { MenuItem } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Pill } from '../../ui/figures';
 import { ChartLine } from '../../ui/icons';
 import { Card } from '../../ui/layout';
+import { CaptainPicks } from './captain-picks';
 import { ClubMaps } from './club-maps';
-import { Absences, Picks, Ranking } from './rankings';
+import { Absences, Picks } from './rankings';
 
 export function InsightsScreen(): ReactElement {
   const navigator = useNavigator();
@@ -26,9 +28,11 @@ export function InsightsScreen(): ReactElement {
         {(insights) => (
           <>
             <Picks insights={insights} />
-            <Ranking title="Captain picks" ids={insights.captains} insights={insights} />
-            <Absences insights={insights} />
-            <ClubMaps insights={insights} />
+            <CaptainPicks insights={insights} />
+            <Deferred>
+              <Absences insights={insights} />
+              <ClubMaps insights={insights} />
+            </Deferred>
           </>
         )}
       </PremiumBlock>

@@ -45,13 +45,7 @@ interface RankingProps {
   Figure?: (props: { projection: Projection }) => ReactNode;
 }
 
-export function Ranking({
-  title,
-  aside,
-  ids,
-  insights,
-  Figure = Points,
-}: RankingProps): ReactElement {
+function Ranking({ title, aside, ids, insights, Figure = Points }: RankingProps): ReactElement {
   const [all, setAll] = useState(false);
   const projections = byEntity(insights.projections);
   const shown = all ? ids : ids.slice(0, AT_FIRST);

@@ -4,6 +4,7 @@ import { useSeason } from '../../data/season';
 import { showTab, useNavigator } from '../../navigation/routes';
 import { RoundStepper } from '../../parts/rounds';
 import { Screen } from '../../parts/screen';
+import { Deferred } from '../../ui/deferred';
 import { Shirt } from '../../ui/icons';
 import { Empty } from '../../ui/states';
 import { FieldedRound } from './fielded-round';
@@ -33,6 +34,7 @@ export function MyTeamScreen(): ReactElement {
         )
       }
     >
+      {season.open && <NextDeadline round={season.open} />}
       {team && <FieldedRound team={team} />}
       {round && !team && (
         <Empty
@@ -53,8 +55,9 @@ export function MyTeamScreen(): ReactElement {
           action={{ label: 'Build your team', onPress: () => showTab(navigator, 'Creator') }}
         />
       )}
-      {season.open && <NextDeadline round={season.open} />}
-      <SeasonCharts />
+      <Deferred>
+        <SeasonCharts />
+      </Deferred>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Missing } from '../../parts/missing';
 import { Screen } from '../../parts/screen';
 import { dotted } from '../../parts/words';
+import { Deferred } from '../../ui/deferred';
 import { Stat } from '../../ui/figures';
 import { figure } from '../../ui/format';
 import { Jersey } from '../../ui/jersey';
@@ -15,6 +16,7 @@ import { ProjectionCard } from './projection-card';
 import { ShareLink } from './share-link';
 import { perGame } from './stats';
 import { TeamLink } from './team-list';
+import { TradeInButton } from './trade-in-button';
 
 export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
   const season = useSeason();
@@ -28,6 +30,12 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
       title={name}
       subtitle={dotted('Coach', team?.name)}
       emblem={<Jersey coach club={team} size={40} />}
+      footer={
+        <Row>
+          <ShareLink page="coach" id={id} name={name} />
+          <TradeInButton memberId={id} />
+        </Row>
+      }
     >
       <ProjectionCard member={coach} />
       <Card>
@@ -37,15 +45,16 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
           <Stat label="Last 5" value={figure(perGame(log.slice(-5), 'FP'))} />
         </Row>
       </Card>
-      <CoachAnalyticsCard coachId={id} />
-      <PriceCard member={coach} />
-      <GameLog log={log} />
-      {team && (
-        <Card>
-          <TeamLink team={team} />
-        </Card>
-      )}
-      <ShareLink page="coach" id={id} name={name} />
+      <Deferred>
+        <CoachAnalyticsCard coachId={id} />
+        <PriceCard member={coach} />
+        <GameLog log={log} />
+        {team && (
+          <Card>
+            <TeamLink team={team} />
+          </Card>
+        )}
+      </Deferred>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Screen } from '../../parts/screen';
 import { dotted, SLOT_NAMES } from '../../parts/words';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
+import { Deferred } from '../../ui/deferred';
 import { Pill, Stat } from '../../ui/figures';
 import { day, figure } from '../../ui/format';
 import { Columns } from '../../ui/icons';
@@ -21,6 +22,7 @@ import { ProjectionCard } from './projection-card';
 import { ShareLink } from './share-link';
 import { per40, perGame, STATISTICS } from './stats';
 import { TeamLink } from './team-list';
+import { TradeInButton } from './trade-in-button';
 
 const SPANS = { season: 'Season', per40: 'Per 40', lastFive: 'Last 5' };
 const HEALTH = {
@@ -65,6 +67,17 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
       subtitle={dotted(SLOT_NAMES[player.position], team?.name)}
       emblem={<Jersey club={team} size={40} />}
       aside={<Pill {...health} />}
+      footer={
+        <Row>
+          <Button
+            grow
+            icon={Columns}
+            label="Compare"
+            onPress={() => navigation.push('ComparePlayers', { id })}
+          />
+          <TradeInButton memberId={id} />
+        </Row>
+      }
     >
       {leftAfterRound !== null && (
         <Notice tone="caution">{`Not in the league after round ${leftAfterRound}. From then on he can be kept or sold, but not bought.`}</Notice>
@@ -75,23 +88,17 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
         </Notice>
       )}
       <ProjectionCard member={player} />
-      <PriceCard member={player} />
-      <Averages log={log} />
-      <GameLog log={log} />
-      {team && (
-        <Card>
-          <TeamLink team={team} />
-        </Card>
-      )}
-      <Row>
-        <Button
-          grow
-          icon={Columns}
-          label="Compare"
-          onPress={() => navigation.push('ComparePlayers', { id })}
-        />
+      <Deferred>
+        <PriceCard member={player} />
+        <Averages log={log} />
+        <GameLog log={log} />
+        {team && (
+          <Card>
+            <TeamLink team={team} />
+          </Card>
+        )}
         <ShareLink page="player" id={id} name={name} />
-      </Row>
+      </Deferred>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { Listing } from '@fba/core/rules/almanac';
 import type { Board, Place } from '@fba/core/rules/board';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useSeason } from '../../data/season';
 import { percent } from '../../ui/format';
 import { Row, useContentWidth } from '../../ui/layout';
@@ -46,9 +47,9 @@ interface Props {
   board: Board;
   round: Round;
   figures: (listing: Listing) => TileFigures;
-  /** By default a tap opens the member's page. */
-  onPress?: (place: number) => void;
-  onLongPress?: (place: number) => void;
+  /** Receives an index into `board.places`. By default a tap opens the member's page. */
+  onPress?: (index: number) => void;
+  onLongPress?: (index: number) => void;
 }
 
 /** The starters in rows by position, the coach in the corner, and the bench if the season has one. */
@@ -59,40 +60,45 @@ export function Court({ board, round, figures, onPress, onLongPress }: Props): R
   const width = useContentWidth() - 2 * space.xs;
   const market = season.almanac.market(round.number);
   const { bench } = season.rules;
+  // The handlers keep their identity, so an edit renders only the tiles that it changes.
+  const handlePress = useLatestCallback((index: number) =>
+    onPress ? onPress(index) : openMember(board.places[index]?.id ?? ''),
+  );
+  const handleLongPress = useLatestCallback((index: number) => onLongPress?.(index));
 
-  const tile = (place: Place, across: number): ReactElement => {
-    const index = board.places.indexOf(place);
-    const listing = market.get(place.id ?? '');
-    // Injuries and game days are today's news: a finished round shows neither.
-    const member = round.state === 'processed' ? undefined : season.member(place.id ?? '');
-    const gameDay =
-      round.gameDays.indexOf((member && season.game(member.teamId, round.number)?.gameDay) ?? '') +
-      1;
+  const renderTile = (entry: Place, columnCount: number): ReactElement => {
+    const index = board.places.indexOf(entry);
+    const listing = market.get(entry.id ?? '');
+    // The injury status is the current one, so a processed round omits it, and the game day too.
+    const member = round.state === 'processed' ? undefined : season.member(entry.id ?? '');
+    const game = member && season.game(member.teamId, round.number);
+    const gameDay = round.gameDays.indexOf(game?.gameDay ?? '') + 1;
     return (
       <Tile
         key={index}
-        slot={place.slot}
-        role={place.role}
+        index={index}
+        slot={entry.slot}
+        role={entry.role}
         name={listing?.name}
         club={listing && season.team(listing.teamId)}
-        captain={place.id !== null && place.id === board.captainId}
+        captain={entry.id !== null && entry.id === board.captainId}
         gameDay={gameDay > 0 && round.gameDays.length > 1 ? gameDay : undefined}
         injury={member && 'injuryStatus' in member ? member.injuryStatus : undefined}
-        room={width / Math.max(3, across) - 2}
-        onPress={() => (onPress ? onPress(index) : openMember(place.id ?? ''))}
-        onLongPress={onLongPress && (() => onLongPress(index))}
+        availableWidth={width / Math.max(3, columnCount) - 2}
+        onPress={handlePress}
+        onLongPress={onLongPress && handleLongPress}
         {...(listing && figures(listing))}
       />
     );
   };
-  const line = (places: Place[], across = places.length): ReactElement[] =>
-    places.map((place) => tile(place, across));
-  const inRole = (role: Place['role']): Place[] =>
-    board.places.filter((place) => place.role === role);
-  const starting = (slot: Place['slot']): Place[] =>
-    inRole('starter').filter((place) => place.slot === slot);
-  const reserves = inRole('sixthMan').length + inRole('bench').length;
-  const baseline = starting('center').length + 2;
+  const renderRow = (entries: Place[], columnCount?: number): ReactElement[] =>
+    entries.map((entry) => renderTile(entry, columnCount ?? entries.length));
+  const getByRole = (role: Place['role']): Place[] =>
+    board.places.filter((entry) => entry.role === role);
+  const getStarters = (slot: Place['slot']): Place[] =>
+    getByRole('starter').filter((entry) => entry.slot === slot);
+  const reserveCount = getByRole('sixthMan').length + getByRole('bench').length;
+  const topColumnCount = getStarters('center').length + 2;
 
   return (
     <>
@@ -100,24 +106,28 @@ export function Court({ board, round, figures, onPress, onLongPress }: Props): R
         <Floor />
         <View style={styles.baseline}>
           <View style={styles.corner} />
-          <View style={[styles.line, styles.post]}>{line(starting('center'), baseline)}</View>
-          <View style={styles.corner}>{line(inRole('coach'), Math.max(4, baseline))}</View>
+          <View style={[styles.line, styles.post]}>
+            {renderRow(getStarters('center'), topColumnCount)}
+          </View>
+          <View style={styles.corner}>
+            {renderRow(getByRole('coach'), Math.max(4, topColumnCount))}
+          </View>
         </View>
-        <View style={[styles.line, starting('forward').length === 2 && styles.wings]}>
-          {line(starting('forward'))}
+        <View style={[styles.line, getStarters('forward').length === 2 && styles.wings]}>
+          {renderRow(getStarters('forward'))}
         </View>
-        <View style={styles.line}>{line(starting('guard'))}</View>
+        <View style={styles.line}>{renderRow(getStarters('guard'))}</View>
       </View>
-      {bench && reserves > 0 && (
+      {bench && reserveCount > 0 && (
         <View role="group" aria-label="Bench" style={styles.bench}>
           <Row spread style={styles.benchLabels}>
             <Text kind="note">6th man</Text>
             <Text kind="note">{`Bench · counts ${bench.multiplier === 0.5 ? 'half' : percent(bench.multiplier)}`}</Text>
           </Row>
           <View style={styles.line}>
-            {line(inRole('sixthMan'), reserves)}
+            {renderRow(getByRole('sixthMan'), reserveCount)}
             <View style={styles.sixthMan} />
-            {line(inRole('bench'), reserves)}
+            {renderRow(getByRole('bench'), reserveCount)}
           </View>
         </View>
       )}

@@ -3,7 +3,7 @@ import { surnameOf } from '@fba/core/names';
 import type { Role } from '@fba/core/rules/roles';
 import type { Slot } from '@fba/core/rules/squad';
 import { clamp } from 'es-toolkit/math';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Jersey } from '../../ui/jersey';
 import { Text } from '../../ui/text';
@@ -32,10 +32,10 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.line,
   },
   badgeText: { fontSize: 10 },
-  topLeft: { top: -2, left: -10 },
-  topRight: { top: -2, right: -8 },
-  bottomLeft: { bottom: -3, left: -12 },
-  bottomRight: { bottom: -3, right: -12 },
+  topLeft: { top: -4, left: -13 },
+  topRight: { top: -4, right: -11 },
+  bottomLeft: { bottom: -4, left: -14 },
+  bottomRight: { bottom: -5, right: -16 },
 }));
 
 function Badge({
@@ -72,24 +72,27 @@ export interface TileFigures {
 }
 
 interface Props extends TileFigures {
+  /** Passed to `onPress` and `onLongPress`. */
+  index: number;
   slot: Slot;
   role: Role;
-  /** Undefined for an empty place. */
+  /** Undefined for an empty slot. */
   name?: string;
   club?: Team;
   captain: boolean;
   gameDay?: number;
   injury?: Player['injuryStatus'];
-  /** The width that its row can spare. A name that can't be set smaller takes more. */
-  room: number;
-  onPress: () => void;
-  onLongPress?: () => void;
+  /** The tile exceeds this width only if the name overflows it at the minimum font size. */
+  availableWidth: number;
+  onPress: (index: number) => void;
+  onLongPress?: (index: number) => void;
 }
 
 /** Inter's mean letter width, in font sizes. */
-const LETTER = 0.6;
+const LETTER_WIDTH_EM = 0.6;
 
-export function Tile({
+export const Tile = memo(function Tile({
+  index,
   slot,
   role,
   name,
@@ -100,20 +103,22 @@ export function Tile({
   points,
   price,
   isNew,
-  room,
+  availableWidth,
   onPress,
   onLongPress,
 }: Props): ReactElement {
   const styles = useStyles();
-  const reserve = role === 'bench' || role === 'sixthMan';
+  const isReserve = role === 'bench' || role === 'sixthMan';
   const label = name === undefined ? SLOT_NAMES[slot] : surnameOf(name);
-  const fitting = (text: string): number => (room - 6) / (LETTER * text.length);
-  const lines = fitting(label) >= 9.5 ? [label] : label.replace('-', '- ').split(/ (.*)/, 2);
-  const fontSize = clamp(Math.min(...lines.map(fitting)), 9, 12);
-  const spoken = [
+  const getFittingFontSize = (text: string): number =>
+    (availableWidth - 6) / (LETTER_WIDTH_EM * text.length);
+  const lines =
+    getFittingFontSize(label) >= 9.5 ? [label] : label.replace('-', '- ').split(/ (.*)/, 2);
+  const fontSize = clamp(Math.min(...lines.map(getFittingFontSize)), 9, 12);
+  const labelParts = [
     name ?? `Add a ${slot}`,
     name && slot,
-    reserve && ROLE_NAMES[role].toLowerCase(),
+    isReserve && ROLE_NAMES[role].toLowerCase(),
     captain && 'captain',
     injury !== 'fit' && injury,
     isNew && 'new',
@@ -123,21 +128,22 @@ export function Tile({
   ];
   return (
     <Touch
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      onLongPress={onLongPress}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(index)}
+      onLongPress={onLongPress && (() => onLongPress(index))}
       delayLongPress={350}
-      style={[styles.tile, { minWidth: clamp(room - 12, 44, 76) }]}
+      style={[styles.tile, { minWidth: clamp(availableWidth - 12, 44, 76) }]}
     >
       <View>
-        <Jersey club={club} coach={slot === 'coach'} size={reserve ? 32 : 38} />
+        <Jersey club={club} coach={slot === 'coach'} size={isReserve ? 32 : 38} />
         {gameDay !== undefined && <Badge label={`D${gameDay}`} at="topLeft" />}
         {captain && <Badge label="C" at="topRight" fill="accent" />}
+        {slot === 'coach' && name !== undefined && <Badge label="HC" at="topRight" />}
         {isNew && <Badge label="IN" at="bottomLeft" fill="good" />}
         {injury === 'out' && <Badge label="OUT" at="bottomRight" fill="bad" />}
         {injury === 'doubtful' && <Badge label="?" at="bottomRight" fill="caution" />}
       </View>
-      <View style={[styles.plate, reserve && styles.offCourt]}>
+      <View style={[styles.plate, isReserve && styles.offCourt]}>
         <Text kind="tiny" center tone={injury === 'out' ? 'bad' : 'text'} style={{ fontSize }}>
           {lines.join('\n')}
         </Text>
@@ -146,7 +152,7 @@ export function Tile({
             <Text kind="tiny" tone="accent">
               {points}
             </Text>
-            {points !== undefined && price !== undefined && (room < 66 ? '\n' : ' · ')}
+            {points !== undefined && price !== undefined && (availableWidth < 66 ? '\n' : ' · ')}
             {price}
             {points === undefined && ' cr'}
           </Text>
@@ -154,4 +160,4 @@ export function Tile({
       </View>
     </Touch>
   );
-}
+});

@@ -1,30 +1,36 @@
 import type { Projections } from '@fba/core/rules/outlook';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useTier } from '../../data/runtime-context';
 import { useSeason, type Member } from '../../data/season';
 import { useNavigator } from '../../navigation/routes';
-import { IconButton } from '../../ui/button';
-import { FormBars } from '../../ui/charts/bars';
 import { Chip } from '../../ui/choices';
 import { SearchField } from '../../ui/field';
 import { figure } from '../../ui/format';
-import { ArrowUpDown, Check, Info, Lock, Search, SlidersHorizontal } from '../../ui/icons';
+import { ArrowUpDown, Check, Lock, Search, SlidersHorizontal } from '../../ui/icons';
 import { Column, Row, useContentWidth } from '../../ui/layout';
 import { openMenu, openSheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { space, themedStyles } from '../../ui/theme';
-import { MemberRow, useOpenMember } from '../member-row';
+import { space } from '../../ui/theme';
+import { useOpenMember } from '../member-row';
 import { usePullToRefresh } from '../screen';
 import { FilterSheet } from './filter-sheet';
 import { filterMembers, sortMembers, SORTS, type Filters, type SortName } from './filters';
+import { MemberListRow } from './member-list-row';
 
-const useStyles = themedStyles((theme) => ({
-  chips: { rowGap: 0, marginVertical: -space.xs },
-  row: { gap: 0, minHeight: 60, borderBottomWidth: 1, borderColor: theme.line },
-  figure: { alignItems: 'flex-end', minWidth: 40 },
-}));
+const styles = StyleSheet.create({
+  chips: { rowGap: 0, columnGap: space.xs, marginVertical: -space.xs },
+});
 
 interface Props {
   members: Member[];
@@ -34,13 +40,13 @@ interface Props {
   onSearch: (search: string) => void;
   /** With it a tap picks, and a button beside the row opens the page. */
   onPick?: (id: string) => void;
-  noteOf?: (member: Member) => string;
-  obstacleOf?: (id: string) => string | undefined;
+  getNote?: (member: Member) => string;
+  getWarning?: (id: string) => string | undefined;
   chips?: ReactNode;
 }
 
-/** Rows keep their place on screen and take new members, which is cheaper than moving them. */
-const byPlace = (_: Member, index: number): string => String(index);
+/** Rows hold no state, so index keys are safe, and a new query updates rows without reordering. */
+const getIndexKey = (_: Member, index: number): string => String(index);
 
 /** A searchable, filtered and sorted list of players or coaches. */
 export function MemberList({
@@ -50,32 +56,33 @@ export function MemberList({
   search,
   onSearch,
   onPick,
-  noteOf,
-  obstacleOf,
+  getNote,
+  getWarning,
   chips,
 }: Props): ReactElement {
-  const styles = useStyles();
   const season = useSeason();
   const navigator = useNavigator();
   const openMember = useOpenMember();
   const refreshControl = usePullToRefresh();
   const free = useTier() === 'free';
-  const roomy = useContentWidth() > (onPick ? 340 : 300);
+  const showForm = useContentWidth() > (onPick ? 340 : 300);
   const list = useRef<FlashListRef<Member>>(null);
   const [filters, setFilters] = useState<Filters>({});
-  const [chosen, setChosen] = useState<SortName>('projection');
+  const [selectedSort, setSelectedSort] = useState<SortName>('projection');
+  const deferredSearch = useDeferredValue(search);
+  const handlePick = useLatestCallback((id: string) => onPick?.(id));
 
-  const sort = SORTS[chosen].premium && !projections ? 'average' : chosen;
-  // The price stands in every row already.
-  const shown =
+  const sort = SORTS[selectedSort].premium && !projections ? 'average' : selectedSort;
+  // Each row's note includes the price, so a price sort displays another metric.
+  const metric =
     SORTS[sort].unit === 'cr' ? SORTS[projections ? 'projection' : 'average'] : SORTS[sort];
   const sorted = sortMembers(members, sort, projections);
-  const rows = filterMembers(season, sorted, search, filters);
-  const active = offered.filter((key) => filters[key] !== undefined).length;
+  const rows = filterMembers(season, sorted, deferredSearch, filters);
+  const activeFilterCount = offered.filter((key) => filters[key] !== undefined).length;
   const firstId = rows[0]?.id;
   useEffect(() => list.current?.scrollToTop(), [firstId, rows.length]);
 
-  const chooseSort = (): void =>
+  const openSortMenu = (): void =>
     openMenu(
       'Sort by',
       (Object.keys(SORTS) as SortName[])
@@ -93,7 +100,7 @@ export function MemberList({
             label,
             icon: name === sort ? Check : ArrowUpDown,
             tone: name === sort ? 'accent' : 'text',
-            onPress: () => setChosen(name),
+            onPress: () => setSelectedSort(name),
           };
         }),
     );
@@ -106,11 +113,11 @@ export function MemberList({
           icon={ArrowUpDown}
           label={SORTS[sort].label}
           spoken={`Sort by: ${SORTS[sort].label}`}
-          onPress={chooseSort}
+          onPress={openSortMenu}
         />
         <Chip
           icon={SlidersHorizontal}
-          label={active > 0 ? `Filters · ${active}` : 'Filters'}
+          label={activeFilterCount > 0 ? `Filters · ${activeFilterCount}` : 'Filters'}
           onPress={() =>
             openSheet(
               'Filters',
@@ -120,11 +127,11 @@ export function MemberList({
         />
         {chips}
       </Row>
-      <Column grow role="group" aria-label="Results">
+      <Column grow role="group" aria-label="Results" aria-busy={deferredSearch !== search}>
         <FlashList
           ref={list}
           data={rows}
-          keyExtractor={byPlace}
+          keyExtractor={getIndexKey}
           drawDistance={120}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
@@ -137,31 +144,17 @@ export function MemberList({
             />
           }
           renderItem={({ item }) => (
-            <Row style={styles.row}>
-              <MemberRow
-                member={item}
-                note={noteOf?.(item)}
-                obstacle={obstacleOf?.(item.id)}
-                onPress={onPick ?? openMember}
-              >
-                {roomy && <FormBars scores={item.stats.lastFive} />}
-                <Column style={styles.figure}>
-                  <Text kind="heading" numeric tone={shown.premium ? 'accent' : 'text'}>
-                    {figure(shown.of(item, projections), shown === SORTS.value ? 0 : 1)}
-                  </Text>
-                  <Text kind="tiny" tone="quiet">
-                    {shown.unit}
-                  </Text>
-                </Column>
-              </MemberRow>
-              {onPick && (
-                <IconButton
-                  label={`About ${item.name}`}
-                  icon={Info}
-                  onPress={() => openMember(item.id)}
-                />
-              )}
-            </Row>
+            <MemberListRow
+              member={item}
+              note={getNote?.(item)}
+              warning={getWarning?.(item.id)}
+              metricValue={figure(metric.of(item, projections), metric === SORTS.value ? 0 : 1)}
+              metricUnit={metric.unit}
+              metricTone={metric.premium ? 'accent' : 'text'}
+              showForm={showForm}
+              onOpen={openMember}
+              onPick={onPick && handlePick}
+            />
           )}
         />
       </Column>
