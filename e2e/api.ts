@@ -18,6 +18,16 @@ export async function fetchLastFieldedLineup(world, account) {
   return (await fetchLineups(world, account)).findLast(({ kind }) => kind === 'fielded');
 }
 
+/** The imported fantasy points of each player and coach in `round`, by id. */
+export async function fetchRoundScores(world, round) {
+  const rows = await world.db
+    .selectFrom('scores')
+    .select(['entityId', 'points'])
+    .where('round', '=', round)
+    .execute();
+  return new Map(rows.map(({ entityId, points }) => [entityId, points]));
+}
+
 /** Saves the account's last fielded lineup as one draft of the open round for each of `names`. */
 export async function createDrafts(world, account, names) {
   const lineup = await fetchLastFieldedLineup(world, account);

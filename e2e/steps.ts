@@ -1,4 +1,4 @@
-import { getButton, getCourtTiles, getGroup } from './locators';
+import { getButton, getCourtTile, getCourtTiles, getGroup } from './locators';
 import { expect } from './support/fixtures';
 
 const LONG_PRESS_MS = 700;
@@ -14,17 +14,21 @@ export const resumeApp = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 export async function readCourtNames(page) {
-  await expect(getCourtTiles(page)).toHaveCount(11);
+  await expect(getCourtTile(page, /(points|credits)$/)).toHaveCount(11);
   const labels = await getCourtTiles(page).evaluateAll((tiles) =>
     tiles.map((tile) => tile.ariaLabel),
   );
   return labels.map((label) => label.split(',')[0]);
 }
 
-/** Searches for `name` in the open sheet, or else on the screen, and taps the first result. */
-export async function pickMember(page, name) {
-  const dialog = page.getByRole('dialog');
-  const scope = (await dialog.count()) > 0 ? dialog : page;
+/** Reads the number displayed under `label`, such as "Credits left". */
+export async function readStat(page, label) {
+  const text = await getGroup(page, new RegExp(`^${label} −?\\d`)).getAttribute('aria-label');
+  return Number(text.slice(label.length).replace('−', '-').replace(',', ''));
+}
+
+/** Searches for `name` within `scope`, a page or a dialog, and taps the first result. */
+export async function pickMember(scope, name) {
   await scope.getByRole('searchbox').fill(name);
   await scope.getByRole('button', { name }).first().click();
 }
