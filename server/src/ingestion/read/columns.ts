@@ -68,8 +68,7 @@ const SPELLINGS = {
 export type Field = keyof typeof SPELLINGS;
 
 /** A per cent sign stays, since "Change %" is not "Change". */
-export const foldHeader = (header: string): string =>
-  header.toLowerCase().replace(/[^\p{L}\p{N}%]/gu, '');
+const foldHeader = (header: string): string => header.toLowerCase().replace(/[^\p{L}\p{N}%]/gu, '');
 
 const HEADERS = new Map(
   Object.entries(SPELLINGS).flatMap(([field, spellings]) =>

@@ -18,7 +18,7 @@ export const before = (round) => Date.parse(`${dayOf(round)}T06:00:00Z`);
 export const during = (round) => Date.parse(`${dayOf(round, 1)}T21:00:00Z`);
 export const after = (round) => Date.parse(`${dayOf(round, 2)}T06:00:00Z`);
 
-export const CLUBS = ['ARL', 'BRN', 'CAD', 'DEL', 'EDE', 'FAR'];
+const CLUBS = ['ARL', 'BRN', 'CAD', 'DEL', 'EDE', 'FAR'];
 const NAMES = {
   a1: 'Carlo Jansen',
   a2: 'Kerem Aydın',
@@ -34,7 +34,7 @@ const NAMES = {
   f2: 'José Núñez-Gil',
 };
 export const PLAYERS = Object.keys(NAMES);
-export const clubOf = (id) => CLUBS.find((club) => club[0] === id[0].toUpperCase());
+const clubOf = (id) => CLUBS.find((club) => club[0] === id[0].toUpperCase());
 
 export const GAMES_HEADER = 'gameId,round,tipOff,homeTeamId,awayTeamId';
 const PAIRINGS = ['AB CD EF', 'AC BE DF', 'AD BF CE', 'BA DC FE'];
