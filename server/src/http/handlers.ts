@@ -81,11 +81,9 @@ export function serveRoutes(
         const params = parseParams(request.params);
         const input = parseInput(inQuery ? request.query : request.body);
         const output = await handler({ params, input, session, request });
-        if (output instanceof Prepared) return output.send(request, reply);
-        return reply
-          .type(JSON_TYPE)
-          .header('cache-control', 'no-store')
-          .send(serialize(name, output));
+        if (output instanceof Prepared) return output.negotiateBody(request, reply);
+        reply.type(JSON_TYPE).header('cache-control', 'no-store');
+        return serialize(name, output);
       },
     });
   }

@@ -29,15 +29,19 @@ export class Prepared<Name extends RouteName> {
     this.etag = `W/"${createHash('sha1').update(this.plain).digest('base64url')}"`;
   }
 
-  send({ headers }: FastifyRequest, reply: FastifyReply): FastifyReply {
-    reply.headers({
-      etag: this.etag,
-      vary: 'accept-encoding',
-      'cache-control': 'private, no-cache',
-    });
-    if (headers['if-none-match']?.includes(this.etag)) return reply.code(304).send();
+  /** Sets the status and headers of `reply`, and returns the body to send: none for a 304. */
+  negotiateBody({ headers }: FastifyRequest, reply: FastifyReply): Buffer | undefined {
+    reply
+      .header('etag', this.etag)
+      .header('vary', 'accept-encoding')
+      .header('cache-control', 'private, no-cache');
+    if (headers['if-none-match']?.includes(this.etag)) {
+      reply.code(304);
+      return undefined;
+    }
     reply.type(JSON_TYPE);
-    if (!headers['accept-encoding']?.includes('gzip')) return reply.send(this.plain);
-    return reply.header('content-encoding', 'gzip').send(this.gzip);
+    if (!headers['accept-encoding']?.includes('gzip')) return this.plain;
+    reply.header('content-encoding', 'gzip');
+    return this.gzip;
   }
 }

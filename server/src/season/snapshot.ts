@@ -72,21 +72,26 @@ const loadCurrent = (db: Database): Promise<Loaded> =>
       return { version: await dataVersion(trx), season };
     });
 
-/** Shorter than an import takes to exit after its commit, so the next request sees its data. */
-const VERSION_MAX_AGE_MS = 10;
+const VERSION_MAX_AGE_MS = 100;
 
 /**
  * Keeps the current season in memory, and reloads it when the database's data version changes.
- * Concurrent calls share one version query, and its result is reused for `VERSION_MAX_AGE_MS`.
+ *
+ * Concurrent calls share one version query, and its result is reused for 1 ms per call that it has
+ * served. So a quiet server checks on every call, and one with over 1,000 calls a second checks
+ * every `VERSION_MAX_AGE_MS`.
  */
 export function watchSeason(db: Database, now: () => number): CurrentSnapshot {
   let loaded: Loaded | undefined;
   let checkedAt = -Infinity;
+  let callsSinceCheck = 0;
   let pendingCheck: Promise<void> | undefined;
   let cached: { snapshot: Snapshot; validAt: number } | undefined;
 
   async function reloadIfChanged(): Promise<void> {
     const startTime = performance.now();
+    checkedAt = -Infinity;
+    callsSinceCheck = 0;
     if (!loaded || loaded.version !== (await dataVersion(db))) {
       loaded = await loadCurrent(db);
       cached = undefined;
@@ -101,7 +106,8 @@ export function watchSeason(db: Database, now: () => number): CurrentSnapshot {
     );
 
   return async () => {
-    if (performance.now() - checkedAt > VERSION_MAX_AGE_MS) {
+    callsSinceCheck++;
+    if (performance.now() - checkedAt > Math.min(callsSinceCheck, VERSION_MAX_AGE_MS)) {
       await (pendingCheck ??= reloadIfChanged().finally(() => (pendingCheck = undefined)));
     }
     const time = now();
