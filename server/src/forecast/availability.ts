@@ -5,12 +5,16 @@ import type { RosterEntry } from './rosters';
 
 const DOUBTFUL_PLAY_PROBABILITY = 0.42;
 const TYPICAL_RIVAL_COUNT = 10;
+const TYPICAL_REST_DAYS = 5;
+const MAX_REST_DAYS = 10;
 
 export interface AvailabilityInput {
   form: PlayerForm;
   injuryStatus: RosterEntry['injuryStatus'];
   /** The sum of `estimatePresence` over his team-mates. */
   rivalCount: number;
+  /** The days since the previous round's deadline. */
+  restDays: number;
   /** The fantasy points by which his price rates him above his form; it fades as he plays. */
   priceGap: number;
 }
@@ -23,6 +27,9 @@ const FEATURES = {
   playShare: ({ form }) => form.playShare.mean,
   omittedGames: ({ form }) => Math.log1p(form.omittedCount),
   omittedRegular: ({ form }) => (form.omittedCount > 0 ? form.minutes.mean : 0),
+  recoveryDays: ({ form, restDays }) =>
+    form.omittedCount > 0 ? Math.min(restDays, MAX_REST_DAYS) - TYPICAL_REST_DAYS : 0,
+  justCleared: ({ form }) => Number(form.lastAbsence === 'injured'),
   rivals: ({ rivalCount }) => clamp(rivalCount - TYPICAL_RIVAL_COUNT, -3, 3),
   priceGap: ({ priceGap }) => priceGap,
 } satisfies Record<string, Term<AvailabilityInput>['getValue']>;
@@ -30,25 +37,29 @@ const FEATURES = {
 type Priors = Record<keyof typeof FEATURES, Term<AvailabilityInput>['prior']>;
 
 const PRIORS_WITHOUT_LIST: Priors = {
-  intercept: [-1.5, 0.3],
+  intercept: [-1.8, 0.3],
   minutes: [0.05, 0.02],
   lastMinutes: [0.22, 0.08],
   playedLastGame: [0.25, 0.08],
   playShare: [1.7, 0.4],
   omittedGames: [-0.53, 0.2],
-  omittedRegular: [-0.04, 0.02],
-  rivals: [-0.25, 0.1],
+  omittedRegular: [-0.05, 0.02],
+  recoveryDays: [0.15, 0.03],
+  justCleared: [0, 0.5],
+  rivals: [-0.3, 0.1],
   priceGap: [0, 0.1],
 };
 
 const PRIORS_WITH_LIST: Priors = {
-  intercept: [-2.2, 0.3],
+  intercept: [-2.4, 0.3],
   minutes: [0.107, 0.02],
   lastMinutes: [0.2, 0.08],
   playedLastGame: [0.21, 0.08],
   playShare: [2.4, 0.4],
   omittedGames: [-0.45, 0.2],
-  omittedRegular: [-0.047, 0.02],
+  omittedRegular: [-0.06, 0.02],
+  recoveryDays: [0.1, 0.03],
+  justCleared: [0, 0.5],
   rivals: [-0.5, 0.1],
   priceGap: [0, 0.1],
 };

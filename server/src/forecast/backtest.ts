@@ -66,7 +66,10 @@ function selectPriced(season: SeasonData, round: number, outcomes: Outcome[]): O
 
 const isPlayer = ({ projection }: Outcome): boolean => projection.entityType === 'player';
 
-/** Forecasts each round of the last of `seasons` as the server would have, and measures the errors. */
+/**
+ * Forecasts each round of the last of `seasons` as the server would have, and measures the
+ * errors.
+ */
 export function runBacktest(seasons: SeasonData[]): Backtest {
   const season = seasons.at(-1);
   if (!season) throw new Error('No season found: each DIR must hold a season.json and its rounds.');

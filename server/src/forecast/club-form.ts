@@ -1,6 +1,6 @@
 import type { Position } from '@fba/core/api/fields';
 import { sumBy } from 'es-toolkit';
-import { LEAGUE_USAGE } from './line-metrics';
+import { LEAGUE_USAGE, toRegulationMinutes } from './line-metrics';
 import { mapPositions, POSITIONS } from './positions';
 import { RunningAverage } from './running-average';
 import { SETTINGS } from './settings';
@@ -20,20 +20,23 @@ export class ClubForm {
   readonly strength = new RunningAverage(0, 0);
   /** The possessions that an opposing player uses in a minute, less `LEAGUE_USAGE`. */
   readonly pace = new RunningAverage(0, 0);
-  /** Each position's share of the club's minutes. The weight is 0 before the season's first game. */
-  positionShares = mapPositions(() => new RunningAverage(0, 0));
+  /** The club's minutes a game at each position. The weight is 0 before the season's first game. */
+  positionMinutes = mapPositions(() => new RunningAverage(0, 0));
+  /** Its last game's margin less what the two clubs' strengths gave. */
+  lastMarginResidual = 0;
   private readonly allowed = new RunningAverage(0, 0);
   private readonly extraAllowed = mapPositions(() => new RunningAverage(0, 0));
 
   startSeason(): void {
     const { strength, defense, pace } = SETTINGS;
+    this.lastMarginResidual = 0;
     this.strength.blendValue(0, strength.priorWeight, strength.seasonCarryOver);
     this.pace.blendValue(0, pace.priorWeight, pace.seasonCarryOver);
     this.allowed.blendValue(0, defense.priorWeight, defense.seasonCarryOver);
     for (const average of Object.values(this.extraAllowed)) {
       average.blendValue(0, defense.positionPriorWeight, defense.seasonCarryOver);
     }
-    this.positionShares = mapPositions(() => new RunningAverage(0, 0));
+    this.positionMinutes = mapPositions(() => new RunningAverage(0, 0));
   }
 
   /** The fantasy points a minute that opponents at `position` score above their own rates. */
@@ -43,13 +46,14 @@ export class ClubForm {
 
   /** `neutralMargin` is net of home advantage. */
   recordResult(neutralMargin: number, opponentStrength: number): void {
+    this.lastMarginResidual = neutralMargin + opponentStrength - this.strength.mean;
     this.strength.addGame(neutralMargin + opponentStrength, SETTINGS.strength.halfLife);
   }
 
-  recordOwnTotals({ byPosition, minutes }: SideTotals): void {
+  recordOwnTotals({ byPosition }: SideTotals, isOvertime: boolean): void {
     for (const position of POSITIONS) {
-      const share = byPosition[position].minutes / minutes;
-      this.positionShares[position].addGame(share, SETTINGS.positionShareHalfLife);
+      const minutes = toRegulationMinutes(byPosition[position].minutes, isOvertime);
+      this.positionMinutes[position].addGame(minutes, SETTINGS.positionMinutesHalfLife);
     }
   }
 

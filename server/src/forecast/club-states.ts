@@ -1,4 +1,5 @@
 import type { Position } from '@fba/core/api/fields';
+import type { SeasonRules } from '@fba/core/api/league';
 import { toCredits } from '@fba/core/rules/money';
 import { clamp, meanBy, sumBy } from 'es-toolkit';
 import { rowsById } from '../season/clubs';
@@ -13,6 +14,7 @@ import type { RotationPlayer } from './rotation';
 
 /** A player at a round's deadline. */
 export interface PlayerState extends AvailabilityInput, RotationPlayer {
+  id: string;
   entry: RosterEntry<PlayerRow>;
   playProbability: number;
 }
@@ -31,6 +33,9 @@ export interface ClubState extends ClubRatings {
   name: string;
   form: ClubForm;
   players: PlayerState[];
+  lastMarginResidual: number;
+  /** The league's real fantasy points a minute less its players' mean rate. All clubs share it. */
+  leagueRateGap: number;
 }
 
 export const AVERAGE_CLUB: ClubRatings = {
@@ -43,34 +48,45 @@ export const AVERAGE_CLUB: ClubRatings = {
 const MAX_PRICE_GAP = 8;
 /** The number of games after which a price counts for half. */
 const PRICE_FADE_GAMES = 8;
+/** The points by which an average player falls short of his price's break-even score. */
+const PRICE_MARKUP_POINTS = 1.2;
+
+/** The average score that a price implies. */
+const getPricePoints = ({ pricing }: SeasonRules, priceTenths: number): number =>
+  Math.max(pricing.player.breakEven * toCredits(priceTenths) - PRICE_MARKUP_POINTS, 0);
 
 function createPlayerState(
   model: Model,
   { rules }: SeasonData,
   entry: RosterEntry<PlayerRow>,
+  restDays: number,
 ): PlayerState {
   const { member, teamId, priceTenths, injuryStatus } = entry;
-  const pricePoints =
-    priceTenths === null ? null : rules.pricing.player.breakEven * toCredits(priceTenths);
+  const pricePoints = priceTenths === null ? null : getPricePoints(rules, priceTenths);
   const form = model.getPlayerForm(member.id);
   if (form.seasonId !== rules.id || form.teamId !== teamId) {
-    form.startSpell(rules.id, teamId, pricePoints);
+    form.startSpell(rules.id, teamId, getPosition(member), pricePoints);
   }
   const gap = pricePoints === null ? 0 : pricePoints - form.usualMinutes * form.rate.mean;
   const fade = PRICE_FADE_GAMES / (PRICE_FADE_GAMES + form.gameCount);
   return {
+    id: member.id,
     entry,
     form,
     injuryStatus,
     position: getPosition(member),
     usualMinutes: form.usualMinutes,
     priceGap: fade * clamp(gap, -MAX_PRICE_GAP, MAX_PRICE_GAP),
+    restDays,
     rivalCount: 0,
     playProbability: estimatePresence(form, injuryStatus),
   };
 }
 
-/** Replaces each first estimate of `playProbability` with one that counts his rivals for a place. */
+/**
+ * Replaces each first estimate of `playProbability` with one that counts his rivals for the
+ * squad.
+ */
 function refinePlayProbabilities(model: Model, teamMates: PlayerState[]): void {
   const expectedCount = sumBy(teamMates, (player) => player.playProbability);
   for (const player of teamMates) {
@@ -103,19 +119,23 @@ function subtractLeagueMeans(clubs: ClubState[]): void {
   }
 }
 
-/** Every club by id. It starts a spell in `model` for each entry who is new to his season or club. */
+/**
+ * Every club by id. It starts a spell in `model` for each entry who is new to his season or
+ * club.
+ */
 export function createClubStates(
   model: Model,
   season: SeasonData,
   entries: RosterEntry<PlayerRow>[],
+  restDays: number,
 ): Map<string, ClubState> {
   const allPlayers = entries
     .filter((entry) => entry.isActive)
-    .map((entry) => createPlayerState(model, season, entry));
+    .map((entry) => createPlayerState(model, season, entry, restDays));
   const playersByClub = rowsById(allPlayers, (player) => player.entry.teamId);
   for (const players of playersByClub.values()) refinePlayProbabilities(model, players);
 
-  const leagueRate = getMeanRate(allPlayers) ?? 0;
+  const meanRate = getMeanRate(allPlayers) ?? model.leagueRate.mean;
   const clubs = season.teams.map(({ id, name }): ClubState => {
     const form = model.getClubForm(id);
     const players = playersByClub.get(id) ?? [];
@@ -124,8 +144,10 @@ export function createClubStates(
       name,
       form,
       players,
+      lastMarginResidual: form.lastMarginResidual,
+      leagueRateGap: model.leagueRate.mean - meanRate,
       strength: form.strength.mean,
-      rosterRate: (getMeanRate(players) ?? leagueRate) - leagueRate,
+      rosterRate: (getMeanRate(players) ?? meanRate) - meanRate,
       pace: form.pace.mean,
       allowedRates: mapPositions((position) => form.getAllowedRate(position)),
     };

@@ -38,18 +38,19 @@ function getRotationDepth(boxScores: StatLine[][]): number | null {
   return depths.length > 0 ? roundTo(mean(depths), 1) : null;
 }
 
-/** The minutes, if they play, of those likelier to play than not; with no game, their usual ones. */
+/**
+ * The minutes, if they play, of those likelier to play than not; with no game, their usual
+ * ones.
+ */
 function listMinutes(
   players: PlayerState[],
   projections: Map<string, Projection>,
 ): CoachAnalytics['minutes'] {
   const rows = players
-    .filter(
-      ({ entry, playProbability }) => playProbability >= 0.5 && projections.has(entry.member.id),
-    )
-    .map(({ entry: { member }, usualMinutes }) => ({
-      playerId: member.id,
-      minutes: projections.get(member.id)?.minutes ?? roundTo(usualMinutes, 1),
+    .filter(({ id, playProbability }) => playProbability >= 0.5 && projections.has(id))
+    .map(({ id, usualMinutes }) => ({
+      playerId: id,
+      minutes: projections.get(id)?.minutes ?? roundTo(usualMinutes, 1),
     }));
   return orderBy(rows, ['minutes'], ['desc']).slice(0, LISTED_PLAYER_COUNT);
 }

@@ -22,7 +22,10 @@ const Z_SCORES = range(SAMPLE_COUNT).map((index) => probit((index + 0.5) / SAMPL
 /** Below this the skewed score would no longer rise with the z-score. */
 const MIN_Z_SCORE = -2.5;
 
-/** A Cornish-Fisher expansion. A low scorer has little room below his mean, so his skew is larger. */
+/**
+ * A Cornish-Fisher expansion. A low scorer has little room below his mean, so his skew is
+ * larger.
+ */
 function getScoreIfPlays({ mean, stdDev }: ScoreDistribution, zScore: number): number {
   const skew = clamp(0.24 - 0.013 * mean, 0.02, 0.2);
   const z = Math.max(zScore, MIN_Z_SCORE);

@@ -29,29 +29,40 @@ export interface MinutesInput {
   form: PlayerForm;
   freeMinutes: FreeMinutes;
   expectedMargin: number;
-  priceGap: number;
+  lastMarginResidual: number;
 }
 
 const AVERAGE_MINUTES = 18;
+const LEADING_MINUTES = 28;
 
 /** 0 up to one missed game, then rising towards his usual minutes. */
 const getLayoff = ({ missedCount, usualMinutes }: PlayerForm): number =>
   missedCount > 1 ? (usualMinutes * (missedCount - 1)) / missedCount : 0;
 
+/** Often not playing signals a shrinking role for a reserve, and nothing for a leading player. */
+const getFringeRole = ({ playShare, usualMinutes }: PlayerForm): number =>
+  (1 - playShare.mean) * Math.max(LEADING_MINUTES - usualMinutes, 0);
+
 /** Minutes if he plays. */
 export const createMinutesRegression = (): Regression<MinutesInput> =>
   new Regression<MinutesInput>(
     {
-      intercept: { prior: [0.2, 0.5], getValue: () => 1 },
+      intercept: { prior: [1.7, 0.5], drift: 0.05, getValue: () => 1 },
       minutes: { prior: [0.53, 0.04], getValue: ({ form }) => form.minutes.mean },
-      recentMinutes: { prior: [0.32, 0.04], getValue: ({ form }) => form.recentMinutes.mean },
+      recentMinutes: { prior: [0.34, 0.04], getValue: ({ form }) => form.recentMinutes.mean },
       lastMinutes: { prior: [0.055, 0.02], getValue: ({ form }) => form.lastMinutes },
       lastStart: { prior: [0.63, 0.2], getValue: ({ form }) => form.lastStart },
-      playShare: { prior: [2.2, 0.6], getValue: ({ form }) => form.playShare.mean },
+      fringeRole: { prior: [-0.12, 0.04], getValue: ({ form }) => getFringeRole(form) },
       recentSurplus: { prior: [0.09, 0.04], getValue: ({ form }) => form.recentSurplus.mean },
       recentUsage: { prior: [2.6, 0.9], getValue: ({ form }) => form.recentUsage.mean },
+      // A coach keeps the changes that worked in the last game, and undoes those that failed.
+      repeatedChange: {
+        prior: [0.005, 0.002],
+        getValue: ({ form, lastMarginResidual }) =>
+          form.missedCount === 0 ? lastMarginResidual * (form.lastMinutes - form.minutes.mean) : 0,
+      },
       layoff: { prior: [-0.21, 0.05], getValue: ({ form }) => getLayoff(form) },
-      freeInClub: { prior: [0.48, 0.07], getValue: ({ freeMinutes }) => freeMinutes.inClub },
+      freeInClub: { prior: [0.73, 0.07], getValue: ({ freeMinutes }) => freeMinutes.inClub },
       freeAtPosition: {
         prior: [0.19, 0.04],
         getValue: ({ freeMinutes }) => freeMinutes.atPosition,
@@ -61,7 +72,6 @@ export const createMinutesRegression = (): Regression<MinutesInput> =>
         getValue: ({ form, expectedMargin }) =>
           Math.abs(expectedMargin) * (form.usualMinutes - AVERAGE_MINUTES),
       },
-      priceGap: { prior: [0, 0.2], getValue: ({ priceGap }) => priceGap },
     },
     createLinearFamily(5.8),
   );
@@ -81,6 +91,7 @@ export interface PointsInput {
   /** The forecast of his minutes, in training too. */
   minutes: number;
   matchup: Matchup;
+  leagueRateGap: number;
   priceGap: number;
 }
 
@@ -88,9 +99,13 @@ export interface PointsInput {
 export const createPointsRegression = (): Regression<PointsInput> =>
   new Regression<PointsInput>(
     {
-      minutes: { prior: [0.143, 0.02], getValue: ({ minutes }) => minutes },
-      shortStint: { prior: [-0.465, 0.08], getValue: ({ minutes }) => Math.sqrt(minutes) },
-      rate: { prior: [0.96, 0.05], getValue: ({ minutes, form }) => minutes * form.rate.mean },
+      minutes: { prior: [0.175, 0.02], drift: 0.002, getValue: ({ minutes }) => minutes },
+      shortStint: { prior: [-0.58, 0.08], getValue: ({ minutes }) => Math.sqrt(minutes) },
+      rate: { prior: [0.95, 0.05], getValue: ({ minutes, form }) => minutes * form.rate.mean },
+      leagueRateGap: {
+        prior: [0.6, 0.2],
+        getValue: ({ minutes, leagueRateGap }) => minutes * leagueRateGap,
+      },
       venue: { prior: [0.027, 0.006], getValue: ({ minutes, matchup }) => minutes * matchup.venue },
       strengthGap: {
         prior: [0.0032, 0.0015],
@@ -119,12 +134,15 @@ export interface VarianceInput {
   points: number;
 }
 
-/** The variance of his fantasy points if he plays, fitted on the squared errors of the forecasts. */
+/**
+ * The variance of his fantasy points if he plays, fitted on the squared errors of the
+ * forecasts.
+ */
 export const createVarianceRegression = (): Regression<VarianceInput> =>
   new Regression<VarianceInput>(
     {
-      intercept: { prior: [11, 4], getValue: () => 1 },
-      points: { prior: [2.5, 0.5], getValue: ({ points }) => points },
+      intercept: { prior: [10, 4], getValue: () => 1 },
+      points: { prior: [2.7, 0.5], getValue: ({ points }) => points },
       minutes: { prior: [1.1, 0.3], getValue: ({ minutes }) => minutes },
       usage: {
         prior: [2.5, 0.7],

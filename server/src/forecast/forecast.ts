@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { orderBy } from 'es-toolkit';
 import type { RoundForecast, RoundRow, SeasonData } from '../season/data';
 import { createClubStates, type ClubState } from './club-states';
@@ -14,6 +15,9 @@ import { createRosters, type Rosters } from './rosters';
 import { NO_FIXTURE, type RoundContext } from './round-context';
 import { createSeasonLog } from './season-log';
 import { trainOnGame } from './training';
+
+/** Older seasons would add to every import's time, and almost nothing to its forecasts. */
+const MAX_EARLIER_SEASONS = 3;
 
 function forecastRound(context: RoundContext, rosters: Rosters): RoundForecast {
   const clubs = [...context.clubs.values()];
@@ -58,7 +62,9 @@ function trainOnSeason(
   let windowStart = -Infinity;
   for (const [roundIndex, round] of rounds.entries()) {
     model.updateCoefficients();
-    const clubs = createClubStates(model, season, rosters.listPlayers(round.number));
+    const previousDeadline = rounds[roundIndex - 1]?.deadline.getTime() ?? -Infinity;
+    const restDays = (round.deadline.getTime() - previousDeadline) / millisecondsInDay;
+    const clubs = createClubStates(model, season, rosters.listPlayers(round.number), restDays);
     onDeadline?.(round, clubs);
 
     const windowEnd = rounds[roundIndex + 1]?.deadline.getTime() ?? Infinity;
@@ -78,7 +84,8 @@ export function forecastRounds(
   if (!season) return forecasts;
 
   const model = new Model();
-  for (const earlier of seasons.slice(0, -1)) trainOnSeason(model, earlier, createRosters(earlier));
+  for (const earlier of seasons.slice(0, -1).slice(-MAX_EARLIER_SEASONS))
+    trainOnSeason(model, earlier, createRosters(earlier));
   const rosters = createRosters(season);
   const log = createSeasonLog(season);
   trainOnSeason(model, season, rosters, (round, clubs) => {

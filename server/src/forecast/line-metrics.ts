@@ -30,6 +30,10 @@ export const estimateMinutes = (points: number): number =>
 export const getLineMinutes = (line: StatLine): number =>
   line.minutes || estimateMinutes(line.fantasyPoints);
 
+/** Scales the minutes of an overtime game to those of a 40-minute one. */
+export const toRegulationMinutes = (minutes: number, isOvertime: boolean): number =>
+  isOvertime ? (minutes * 40) / 45 : minutes;
+
 /** Null where `line` lacks one of the statistics in `REPEATABLE_WEIGHTS`. */
 export function getRepeatablePoints(line: StatLine): number | null {
   let points = 0;

@@ -15,7 +15,10 @@ import { mapPositions } from './positions';
 import { RunningAverage } from './running-average';
 
 const PRIOR_POSITION_RATES = { guard: 0.445, forward: 0.44, center: 0.55 };
-const PRIOR_POSITION_MINUTES = 1000;
+const PRIOR_LEAGUE_RATE = 0.465;
+/** What the league's rates count for at the start of a season, in minutes. */
+const PRIOR_POSITION_MINUTES = 4000;
+const PRIOR_LEAGUE_MINUTES = 12_000;
 const MIN_MINUTES = 2;
 const MAX_MINUTES = 38;
 const MIN_VARIANCE = 4;
@@ -28,6 +31,7 @@ export class Model {
   readonly points = createPointsRegression();
   readonly variance = createVarianceRegression();
   /** The league's fantasy points a minute in this season. */
+  readonly leagueRate = new RunningAverage(PRIOR_LEAGUE_RATE, PRIOR_LEAGUE_MINUTES);
   readonly positionRates = mapPositions(
     (position) => new RunningAverage(PRIOR_POSITION_RATES[position], PRIOR_POSITION_MINUTES),
   );
@@ -54,6 +58,7 @@ export class Model {
 
   startSeason(teamIds: string[]): void {
     for (const teamId of teamIds) this.getClubForm(teamId).startSeason();
+    this.leagueRate.weight = PRIOR_LEAGUE_MINUTES;
     for (const rate of Object.values(this.positionRates)) rate.weight = PRIOR_POSITION_MINUTES;
   }
 

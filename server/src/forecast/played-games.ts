@@ -44,7 +44,10 @@ function toPlayedGame(game: GameRow, lines: StatLine[]): PlayedGame {
   };
 }
 
-/** The games with a result or stat lines, by tip-off. Without a fixture, that is the round's deadline. */
+/**
+ * The games with a result or stat lines, by tip-off. Without a fixture, that is the round's
+ * deadline.
+ */
 export function listPlayedGames(season: SeasonData): PlayedGame[] {
   const linesByGame = rowsById(season.statLines, (line) => line.gameId);
   const withFixture = season.games

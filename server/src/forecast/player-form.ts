@@ -1,3 +1,4 @@
+import type { Position } from '@fba/core/api/fields';
 import type { StatLine } from '../season/data';
 import {
   countPossessions,
@@ -5,6 +6,7 @@ import {
   getLineMinutes,
   getRepeatablePoints,
   LEAGUE_USAGE,
+  toRegulationMinutes,
 } from './line-metrics';
 import { RunningAverage } from './running-average';
 import { SETTINGS } from './settings';
@@ -21,7 +23,6 @@ interface GameContext {
   matchupRate: number;
 }
 
-const REGULATION_SHARE_OF_OVERTIME_GAME = 40 / 45;
 const LEAGUE_START_SHARE = 0.45;
 /** Fantasy points alone are noisier than a full stat line, so each minute is less evidence. */
 const PARTIAL_LINE_WEIGHT = 0.4;
@@ -32,6 +33,8 @@ export class PlayerForm {
   teamId: string | null = null;
   /** Games played in this spell, that is for `teamId` in `seasonId`. */
   gameCount = 0;
+  /** False until a game or an absence is recorded: until then every figure is a prior. */
+  hasHistory = false;
 
   /** Every figure of minutes covers only the games that he played. */
   readonly minutes = new RunningAverage(0, 0);
@@ -52,6 +55,8 @@ export class PlayerForm {
   /** Games missed since he last played, and those of them with the cause `omitted`. */
   missedCount = 0;
   omittedCount = 0;
+  /** Null if he played his club's last game. */
+  lastAbsence: AbsenceCause | null = null;
 
   get usualMinutes(): number {
     return (this.minutes.mean + this.recentMinutes.mean) / 2;
@@ -61,24 +66,28 @@ export class PlayerForm {
    * Starts a new season or club: his history is discounted and blended with a prior. `pricePoints`
    * is the score that his price implies, or null without a price.
    */
-  startSpell(seasonId: string, teamId: string, pricePoints: number | null): void {
+  startSpell(
+    seasonId: string,
+    teamId: string,
+    position: Position,
+    pricePoints: number | null,
+  ): void {
     const { minutes, rate, playShare } = SETTINGS;
     const carryOver = this.teamId === teamId ? 'seasonCarryOver' : 'transferCarryOver';
+    this.rate.blendValue(rate.newcomerMean[position], rate.priorWeight, rate[carryOver]);
     if (pricePoints === null) {
       this.minutes.blendValue(minutes.newcomerMean, minutes.priorWeight, minutes[carryOver]);
-      this.rate.blendValue(rate.newcomerMean, rate.priorWeight, rate[carryOver]);
     } else {
       const priceMinutes = estimateMinutes(pricePoints);
       this.minutes.blendValue(priceMinutes, minutes.priceWeight, minutes[carryOver]);
-      this.rate.blendValue(pricePoints / priceMinutes, rate.priceWeight, rate[carryOver]);
+      this.rate.blendValue(pricePoints / priceMinutes, rate.priceWeight);
     }
     this.playShare.blendValue(playShare.priorMean, playShare.priorWeight, playShare.carryOver);
-    this.recentMinutes = new RunningAverage(this.minutes.mean, Math.min(this.minutes.weight, 1));
+    this.recentMinutes = new RunningAverage(this.minutes.mean, this.hasHistory ? 1 : 0);
     this.lastMinutes = this.minutes.mean;
     this.lastStart = LEAGUE_START_SHARE;
     this.gameCount = 0;
-    this.missedCount = 0;
-    this.omittedCount = 0;
+    this.resetAbsences();
     this.seasonId = seasonId;
     this.teamId = teamId;
   }
@@ -88,20 +97,29 @@ export class PlayerForm {
     this.recordProduction(line, context);
     this.playShare.addGame(1, SETTINGS.playShare.halfLife);
     this.gameCount += 1;
-    this.missedCount = 0;
-    this.omittedCount = 0;
+    this.hasHistory = true;
+    this.resetAbsences();
   }
 
   recordAbsence(cause: AbsenceCause): void {
     this.missedCount += 1;
+    this.lastAbsence = cause;
+    this.hasHistory = true;
     if (cause === 'omitted') this.omittedCount += 1;
     if (cause !== 'injured') this.playShare.addGame(0, SETTINGS.playShare.halfLife);
   }
 
+  private resetAbsences(): void {
+    this.missedCount = 0;
+    this.omittedCount = 0;
+    this.lastAbsence = null;
+  }
+
   private recordMinutes(line: StatLine, { isOvertime, inheritedMinutes }: GameContext): void {
-    const minutes = getLineMinutes(line) * (isOvertime ? REGULATION_SHARE_OF_OVERTIME_GAME : 1);
+    const minutes = toRegulationMinutes(getLineMinutes(line), isOvertime);
     this.minutes.addGame(minutes - inheritedMinutes, SETTINGS.minutes.halfLife);
-    this.recentMinutes.addGame(minutes, SETTINGS.minutes.recentHalfLife);
+    // Half stays in the recent figure, because an absence tends to last.
+    this.recentMinutes.addGame(minutes - inheritedMinutes / 2, SETTINGS.minutes.recentHalfLife);
     this.lastMinutes = minutes;
     this.lastStart = line.starter === null ? LEAGUE_START_SHARE : Number(line.starter);
   }

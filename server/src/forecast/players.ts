@@ -17,10 +17,13 @@ import { Rotation } from './rotation';
 import { findFixture, type Fixture, type RoundContext } from './round-context';
 import { roundTo } from './rounding';
 
-/** An absence is news while he has missed fewer games than this and has at least these minutes. */
+/** An absentee is named while under this `missedCount`, given at least these `usualMinutes`. */
 const NOTABLE_ABSENCE = { missedCount: 5, usualMinutes: 10 };
 /** The least that a team-mate must gain, and his least chance of playing, to be listed for it. */
 const NOTABLE_GAIN = { extraMinutes: 1, playProbability: 0.5 };
+
+/** Rounding must not present anyone as certain to play. */
+const MAX_PLAY_PROBABILITY = 0.99;
 
 const NEUTRAL_MATCHUP = getMatchups(AVERAGE_CLUB, AVERAGE_CLUB, 0).guard;
 
@@ -57,7 +60,8 @@ function forecastMinutes(
   player: PlayerState,
   expectedMargin: number,
 ): MinutesForecast {
-  const { form, priceGap, position } = player;
+  const { form, position } = player;
+  const { lastMarginResidual } = club;
   const absentees = orderBy(
     club.players.filter((teamMate) => teamMate !== player && isNotableAbsentee(teamMate)),
     [(absentee) => absentee.position === position, 'usualMinutes'],
@@ -65,7 +69,12 @@ function forecastMinutes(
   );
   const predictMinutes = (getPresence: (teamMate: PlayerState) => number): number => {
     const freeMinutes = new Rotation(club.form, club.players, getPresence).getFreeMinutes(player);
-    return model.predictMinutes({ form, priceGap, expectedMargin, freeMinutes });
+    return model.predictMinutes({
+      form,
+      expectedMargin,
+      lastMarginResidual,
+      freeMinutes,
+    });
   };
   return {
     absentees,
@@ -80,12 +89,13 @@ function forecastMinutes(
 
 function forecastPoints(
   model: Model,
+  { leagueRateGap }: ClubState,
   { form, priceGap }: PlayerState,
   forecast: MinutesForecast,
   fullMatchup: Matchup,
 ): PointsForecast {
   const predictPoints = (minutes: number, matchup: Matchup): number =>
-    model.predictPoints({ form, priceGap, minutes, matchup });
+    model.predictPoints({ form, priceGap, leagueRateGap, minutes, matchup });
   const { venue, allowedRate, opponentPace } = fullMatchup;
   return {
     usual: predictPoints(forecast.fullSquadMinutes, NEUTRAL_MATCHUP),
@@ -140,7 +150,7 @@ function toProjection(
   forecast: PlayerForecast,
 ): Projection {
   const { player, minutes, points } = forecast;
-  const playProbability = roundTo(player.playProbability, 2);
+  const playProbability = Math.min(roundTo(player.playProbability, 2), MAX_PLAY_PROBABILITY);
   const stdDevIfPlays = context.model.predictStdDev({
     form: player.form,
     minutes,
@@ -182,8 +192,8 @@ const toAbsenceGain = ({
   fullSquadMinutes,
   points,
 }: PlayerForecast): AbsenceGain => ({
-  playerId: player.entry.member.id,
-  absentIds: absentees.map(({ entry }) => entry.member.id),
+  playerId: player.id,
+  absentIds: absentees.map(({ id }) => id),
   extraMinutes: roundTo(minutes - fullSquadMinutes, 1),
   extraPoints: roundTo(roundTo(points.withAbsences, 1) - roundTo(points.usual, 1), 1),
 });
@@ -211,7 +221,7 @@ export function forecastClubPlayers(
     return {
       ...minutes,
       player,
-      points: forecastPoints(model, player, minutes, matchups[player.position]),
+      points: forecastPoints(model, club, player, minutes, matchups[player.position]),
     };
   });
   return {

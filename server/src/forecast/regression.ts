@@ -3,6 +3,11 @@ import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 export interface Term<Input> {
   /** The mean and standard deviation of the coefficient before any data. */
   prior: [mean: number, stdDev: number];
+  /**
+   * The standard deviation of the coefficient's change between batches. By default it is
+   * constant.
+   */
+  drift?: number;
   getValue(input: Input): number;
 }
 
@@ -10,19 +15,22 @@ export interface Term<Input> {
 interface Family {
   dispersion: number;
   getMean(linearPredictor: number): number;
-  getUnitVariance(mean: number): number;
+  getCurvature(mean: number, target: number): number;
 }
 
 export const LOGISTIC_FAMILY: Family = {
   dispersion: 1,
   getMean: (logOdds) => 1 / (1 + Math.exp(-logOdds)),
-  getUnitVariance: (probability) => probability * (1 - probability),
+  // The true curvature, p(1 - p), vanishes for a confident miss, and the Newton step then
+  // overshoots.
+  getCurvature: (probability, target) =>
+    Math.max(probability * (1 - probability), (target - probability) ** 2),
 };
 
 export const createLinearFamily = (noiseStdDev: number): Family => ({
   dispersion: noiseStdDev ** 2,
   getMean: (linearPredictor) => linearPredictor,
-  getUnitVariance: () => 1,
+  getCurvature: () => 1,
 });
 
 /**
@@ -65,7 +73,7 @@ export class Regression<Input> {
   addObservation(input: Input, target: number): void {
     const { values, gradient, precision, family } = this;
     const mean = this.predictMean(input);
-    const curvature = family.getUnitVariance(mean) / family.dispersion;
+    const curvature = family.getCurvature(mean, target) / family.dispersion;
     const slope = (target - mean) / family.dispersion;
     for (let row = 0; row < values.length; row++) {
       const value = values[row]!;
@@ -80,11 +88,30 @@ export class Regression<Input> {
 
   updateCoefficients(): void {
     const { precision, gradient, coefficients } = this;
-    const matrix = precision.map((values, row) =>
-      precision.map((mirrored, column) => values[column] ?? mirrored[row]!),
-    );
+    const matrix = precision.map((_, column) => this.getPrecisionColumn(column));
     const step = new CholeskyDecomposition(matrix).solve(Matrix.columnVector([...gradient]));
     step.to1DArray().forEach((change, index) => (coefficients[index]! += change));
     gradient.fill(0);
+    for (const [index, { drift }] of this.terms.entries()) {
+      if (drift) this.addVariance(index, drift ** 2);
+    }
+  }
+
+  private getPrecisionColumn(column: number): number[] {
+    return this.precision.map((values, row) => values[column] ?? this.precision[column]![row]!);
+  }
+
+  /**
+   * Adds `variance` to one coefficient's, by the Sherman-Morrison formula on the precision
+   * matrix.
+   */
+  private addVariance(index: number, variance: number): void {
+    const vector = this.getPrecisionColumn(index);
+    const denominator = 1 / variance + vector[index]!;
+    for (const [row, values] of this.precision.entries()) {
+      for (let column = 0; column <= row; column++) {
+        values[column]! -= (vector[row]! * vector[column]!) / denominator;
+      }
+    }
   }
 }

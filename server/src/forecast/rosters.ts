@@ -1,5 +1,5 @@
 import type { Player } from '@fba/core/api/league';
-import { careersOf, clubAt, coachesInCharge, rowsById } from '../season/clubs';
+import { careersOf, clubAt, coachesInCharge, rowsById, type Career } from '../season/clubs';
 import type { CoachRow, PlayerRow, SeasonData } from '../season/data';
 import { injuriesAt } from '../season/round-state';
 
@@ -20,8 +20,20 @@ export interface Rosters {
   listCoaches(round: number): RosterEntry[];
 }
 
+/** `careersOf` for a season without prices, faster for skipping the players who never moved. */
+function getUnpricedCareers(season: SeasonData): Map<string, Career> {
+  const latestClubs = new Map(season.players.map((player) => [player.id, player.teamId]));
+  const transferredIds = new Set(
+    season.statLines
+      .filter((line) => line.teamId !== latestClubs.get(line.playerId))
+      .map((line) => line.playerId),
+  );
+  const statLines = season.statLines.filter((line) => transferredIds.has(line.playerId));
+  return careersOf({ ...season, statLines });
+}
+
 export function createRosters(season: SeasonData): Rosters {
-  const careers = careersOf(season);
+  const careers = season.prices.length > 0 ? careersOf(season) : getUnpricedCareers(season);
   const prices = rowsById(season.prices, (price) => price.entityId);
   const firstPricedRound = season.prices[0]?.round ?? Infinity;
   const firstListedRound = season.injuryLists[0]?.round ?? Infinity;

@@ -52,13 +52,16 @@ export class Rotation<Player extends RotationPlayer> {
   /** Assumes that `player` himself plays. */
   getFreeMinutes(player: Player): FreeMinutes {
     if (!this.isComplete) return { inClub: 0, atPosition: 0 };
-    const inClub = this.getShare(player, CLUB_MINUTES, this.clubDemand);
-    const positionShare = this.clubForm.positionShares[player.position];
-    if (positionShare.weight === 0) return { inClub, atPosition: inClub };
-    const supply = CLUB_MINUTES * positionShare.mean;
+    const { guard, forward, center } = this.clubForm.positionMinutes;
+    const positionMinutes = this.clubForm.positionMinutes[player.position];
+    if (positionMinutes.weight === 0) {
+      const inClub = this.getShare(player, CLUB_MINUTES, this.clubDemand);
+      return { inClub, atPosition: inClub };
+    }
+    // The recorded minutes stand in for CLUB_MINUTES, because a file may leave players out.
     return {
-      inClub,
-      atPosition: this.getShare(player, supply, this.positionDemand[player.position]),
+      inClub: this.getShare(player, guard.mean + forward.mean + center.mean, this.clubDemand),
+      atPosition: this.getShare(player, positionMinutes.mean, this.positionDemand[player.position]),
     };
   }
 

@@ -24,19 +24,22 @@ export interface Fixture {
 }
 
 export const NO_FIXTURE: Fixture = { status: 'none', gameDay: null, opponent: null, venue: 0 };
+const UNKNOWN_FIXTURE: Fixture = { ...NO_FIXTURE, status: 'scheduled' };
 
 export function findFixture(
-  { season, clubs }: RoundContext,
+  { log, clubs }: RoundContext,
   teamId: string,
   roundNumber: number,
 ): Fixture {
-  const games = season.games.filter((game) => game.round === roundNumber);
-  if (games.length === 0) return { ...NO_FIXTURE, status: 'scheduled' };
-  for (const { status, gameDay, homeTeamId, awayTeamId } of games) {
-    if (status === 'cancelled' || (teamId !== homeTeamId && teamId !== awayTeamId)) continue;
-    const isHome = teamId === homeTeamId;
-    const opponent = clubs.get(isHome ? awayTeamId : homeTeamId) ?? null;
-    return { status, gameDay, opponent, venue: isHome ? 1 : -1 };
-  }
-  return NO_FIXTURE;
+  const games = log.fixtures.get(roundNumber);
+  if (!games) return UNKNOWN_FIXTURE;
+  const game = games.get(teamId);
+  if (!game) return NO_FIXTURE;
+  const isHome = teamId === game.homeTeamId;
+  return {
+    status: game.status === 'moved' ? 'moved' : 'scheduled',
+    gameDay: game.gameDay,
+    opponent: clubs.get(isHome ? game.awayTeamId : game.homeTeamId) ?? null,
+    venue: isHome ? 1 : -1,
+  };
 }

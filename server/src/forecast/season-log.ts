@@ -1,6 +1,6 @@
 import { mean, sortBy } from 'es-toolkit';
 import { careersOf, coachedGames, rowsById, type CoachedGame } from '../season/clubs';
-import type { SeasonData, StatLine } from '../season/data';
+import type { GameRow, SeasonData, StatLine } from '../season/data';
 import { listPlayedGames } from './played-games';
 
 interface ClubGame {
@@ -14,6 +14,8 @@ type Lookup<Value> = (id: string, deadline: Date) => Value[];
 
 /** One season's games, as they stood at any deadline. */
 export interface SeasonLog {
+  /** By round and club, without cancelled games. A round without fixtures has no entry. */
+  fixtures: Map<number, Map<string, GameRow>>;
   /** A player's or coach's fantasy points in the games that he took part in. */
   listScores: Lookup<number>;
   listCoachedGames: Lookup<CoachedGame>;
@@ -29,6 +31,16 @@ function createLookup<Value>(rows: { id: string; tipOff: number; value: Value }[
     (index.get(id) ?? []).filter((row) => row.tipOff < deadline.getTime()).map((row) => row.value);
 }
 
+function indexFixtures(games: GameRow[]): SeasonLog['fixtures'] {
+  const fixtures: SeasonLog['fixtures'] = new Map();
+  for (const game of games) {
+    const byClub = fixtures.get(game.round) ?? new Map<string, GameRow>();
+    if (game.status !== 'cancelled') byClub.set(game.homeTeamId, game).set(game.awayTeamId, game);
+    fixtures.set(game.round, byClub);
+  }
+  return fixtures;
+}
+
 export function createSeasonLog(season: SeasonData): SeasonLog {
   const clubRows = listPlayedGames(season).flatMap(({ tipOff, sides, margin }) =>
     sides.map(({ teamId, venue, lines }) => ({
@@ -37,7 +49,8 @@ export function createSeasonLog(season: SeasonData): SeasonLog {
       value: { margin: margin === null ? null : margin * venue, lines },
     })),
   );
-  const coachRows = coachedGames(season, careersOf(season)).map((value) => ({
+  const coachCareers = careersOf({ ...season, players: [], statLines: [] });
+  const coachRows = coachedGames(season, coachCareers).map((value) => ({
     id: value.coachId,
     tipOff: value.game.tipOff.getTime(),
     value,
@@ -49,6 +62,7 @@ export function createSeasonLog(season: SeasonData): SeasonLog {
   );
   const coachScores = coachRows.map((row) => ({ ...row, value: row.value.points }));
   return {
+    fixtures: indexFixtures(season.games),
     listScores: createLookup([...playerScores, ...coachScores]),
     listCoachedGames: createLookup(coachRows),
     listClubGames: createLookup(clubRows),

@@ -1,16 +1,16 @@
 /**
- * The model's fixed settings. A half-life is in games. A prior weight is the amount of evidence that
- * a starting value counts for. A carry-over is the share of the evidence that is kept at a new
- * season or club.
+ * The model's fixed settings. A half-life is in games. A prior weight is the amount of evidence
+ * that a starting value counts for. A carry-over is the share of the evidence that is kept at a
+ * new season or club.
  */
 export const SETTINGS = {
   /** Weights are in games. */
   minutes: {
-    halfLife: 20,
+    halfLife: 35,
     recentHalfLife: 2,
     newcomerMean: 12.5,
     priorWeight: 0.2,
-    priceWeight: 0.7,
+    priceWeight: 0.3,
     seasonCarryOver: 0.15,
     transferCarryOver: 0.06,
   },
@@ -18,11 +18,11 @@ export const SETTINGS = {
   rate: {
     halfLife: 35,
     recentHalfLife: 3,
-    newcomerMean: 0.35,
+    newcomerMean: { guard: 0.32, forward: 0.32, center: 0.42 },
     priorWeight: 60,
-    priceWeight: 100,
+    priceWeight: 50,
     seasonCarryOver: 0.375,
-    transferCarryOver: 0.12,
+    transferCarryOver: 0.08,
   },
   /** Weights are in games. */
   playShare: { halfLife: 2.5, priorMean: 0.75, priorWeight: 1, carryOver: 0.15 },
@@ -32,7 +32,10 @@ export const SETTINGS = {
   defense: { halfLife: 40, priorWeight: 4000, positionPriorWeight: 1200, seasonCarryOver: 0.4 },
   /** Weights are in games. */
   pace: { halfLife: 40, priorWeight: 3, seasonCarryOver: 0.2 },
-  positionShareHalfLife: 5,
-  /** What is taken out of a past game for its venue: points of margin, and fantasy points a minute. */
+  positionMinutesHalfLife: 5,
+  /**
+   * What is taken out of a past game for its venue: points of margin, and fantasy points a
+   * minute.
+   */
   homeAdvantage: { margin: 3.5, rate: 0.024 },
 };

@@ -14,52 +14,53 @@ import { countPossessions, getLineMinutes } from './line-metrics';
 import type { Model } from './model';
 import type { PlayedGame } from './played-games';
 import type { AbsenceCause } from './player-form';
-import { mapPositions, POSITIONS } from './positions';
+import { getPosition, mapPositions, POSITIONS } from './positions';
 import { Rotation, type FreeMinutes } from './rotation';
 import { SETTINGS } from './settings';
 
 /** A larger margin says nothing more about the clubs. */
 const MAX_MARGIN = 30;
 
+/** A rostered player who took the court. */
+interface Appearance {
+  player: PlayerState;
+  line: StatLine;
+  /** Given who really played, so that the effect of an absence is learned in full. */
+  freeMinutes: FreeMinutes;
+}
+
 /** One club's side of a played game. */
 interface Side {
   club: ClubState;
   opponent: ClubRatings;
   venue: Venue;
-  linesByPlayer: Map<string, StatLine>;
-  /** With the squad that was really named, so that the effect of an absence is learned in full. */
-  rotation: Rotation<PlayerState>;
+  appearances: Appearance[];
 }
 
-function createSide(club: ClubState, opponent: ClubRatings, venue: Venue, lines: StatLine[]): Side {
-  const linesByPlayer = new Map(lines.map((line) => [line.playerId, line]));
-  const rotation = new Rotation(club.form, club.players, ({ entry }) =>
-    linesByPlayer.get(entry.member.id)?.played ? 1 : 0,
-  );
-  return { club, opponent, venue, linesByPlayer, rotation };
+function listAppearances(club: ClubState, lines: Map<string, StatLine>): Appearance[] {
+  const getPresence = ({ id }: PlayerState): number => (lines.get(id)?.played ? 1 : 0);
+  const rotation = new Rotation(club.form, club.players, getPresence);
+  const appearances: Appearance[] = [];
+  for (const player of club.players) {
+    const line = lines.get(player.id);
+    if (line?.played)
+      appearances.push({ player, line, freeMinutes: rotation.getFreeMinutes(player) });
+  }
+  return appearances;
 }
 
-/** Adds the side's players to the regressions. It must run before their forms record the game. */
-function addObservations(
-  model: Model,
-  { club, opponent, venue, linesByPlayer, rotation }: Side,
-): void {
+/** Must run before the players' forms record the game. */
+function addObservations(model: Model, { club, opponent, venue, appearances }: Side): void {
   const expectedMargin = model.margin.predictMean(getMarginInput(club, opponent, venue));
   const matchups = getMatchups(club, opponent, venue);
-  for (const player of club.players) {
-    const line = linesByPlayer.get(player.entry.member.id);
-    model.availability.addObservation(player, line?.played ?? false);
-    if (!line?.played) continue;
-
+  const { lastMarginResidual, leagueRateGap } = club;
+  for (const { player, line, freeMinutes } of appearances) {
     const { form, priceGap, position } = player;
-    const minutesInput = {
-      form,
-      priceGap,
-      expectedMargin,
-      freeMinutes: rotation.getFreeMinutes(player),
-    };
+    // A debut's error would be corrected twice: in the coefficients, and in the player's form.
+    if (!form.hasHistory) continue;
+    const minutesInput = { form, expectedMargin, lastMarginResidual, freeMinutes };
     const minutes = model.predictMinutes(minutesInput);
-    const pointsInput = { form, priceGap, minutes, matchup: matchups[position] };
+    const pointsInput = { form, priceGap, leagueRateGap, minutes, matchup: matchups[position] };
     const points = model.predictPoints(pointsInput);
     model.minutes.addObservation(minutesInput, getLineMinutes(line));
     model.points.addObservation(pointsInput, line.fantasyPoints);
@@ -67,37 +68,30 @@ function addObservations(
   }
 }
 
-/** Null where none of the club's known players took the court. */
-function sumSide({ club, venue, linesByPlayer }: Side): SideTotals | null {
+function sumSide({ venue, appearances }: Side): SideTotals {
   const byPosition = mapPositions(() => ({ minutes: 0, points: 0, surplus: 0 }));
   const totals: SideTotals = { byPosition, minutes: 0, possessions: 0 };
-  for (const { entry, form, position } of club.players) {
-    const line = linesByPlayer.get(entry.member.id);
-    if (!line?.played) continue;
+  for (const { player, line } of appearances) {
     const minutes = getLineMinutes(line);
-    const expectedRate = form.rate.mean + venue * SETTINGS.homeAdvantage.rate;
+    const expectedRate = player.form.rate.mean + venue * SETTINGS.homeAdvantage.rate;
     const possessions = countPossessions(line);
-    byPosition[position].minutes += minutes;
-    byPosition[position].points += line.fantasyPoints;
-    byPosition[position].surplus += line.fantasyPoints - minutes * expectedRate;
+    const positionTotals = byPosition[player.position];
+    positionTotals.minutes += minutes;
+    positionTotals.points += line.fantasyPoints;
+    positionTotals.surplus += line.fantasyPoints - minutes * expectedRate;
     totals.minutes += minutes;
     totals.possessions =
       totals.possessions === null || possessions === null ? null : totals.possessions + possessions;
   }
-  return totals.minutes > 0 ? totals : null;
+  return totals;
 }
 
-function recordTotals(
-  model: Model,
-  totals: SideTotals,
-  club: ClubState,
-  opponent: ClubState | undefined,
-): void {
-  club.form.recordOwnTotals(totals);
-  opponent?.form.recordOpponentTotals(totals);
+function recordLeagueRates(model: Model, totals: SideTotals): void {
   for (const position of POSITIONS) {
     const { minutes, points } = totals.byPosition[position];
-    if (minutes > 0) model.positionRates[position].blendValue(points / minutes, minutes);
+    if (minutes === 0) continue;
+    model.leagueRate.blendValue(points / minutes, minutes);
+    model.positionRates[position].blendValue(points / minutes, minutes);
   }
 }
 
@@ -110,38 +104,38 @@ function getAbsenceCause({ injuryStatus }: PlayerState, line: StatLine | undefin
 const getInheritedMinutes = ({ inClub, atPosition }: FreeMinutes): number =>
   0.32 * inClub + 0.2 * atPosition;
 
-function recordPlayers(
-  { club, opponent, venue, linesByPlayer, rotation }: Side,
-  isOvertime: boolean,
-): void {
-  for (const player of club.players) {
-    const line = linesByPlayer.get(player.entry.member.id);
-    if (line?.played) {
-      player.form.recordAppearance(line, {
-        isOvertime,
-        inheritedMinutes: getInheritedMinutes(rotation.getFreeMinutes(player)),
-        matchupRate: venue * SETTINGS.homeAdvantage.rate + opponent.allowedRates[player.position],
-      });
-    } else {
-      player.form.recordAbsence(getAbsenceCause(player, line));
-    }
+function recordAppearances({ opponent, venue, appearances }: Side, isOvertime: boolean): void {
+  for (const { player, line, freeMinutes } of appearances) {
+    player.form.recordAppearance(line, {
+      isOvertime,
+      inheritedMinutes: getInheritedMinutes(freeMinutes),
+      matchupRate: venue * SETTINGS.homeAdvantage.rate + opponent.allowedRates[player.position],
+    });
   }
 }
 
-/** Records those who played for a club that they had not joined at the deadline. */
-function recordLateSignings(
+function trainAvailability(model: Model, club: ClubState, lines: Map<string, StatLine>): void {
+  for (const player of club.players) {
+    const line = lines.get(player.id);
+    const hasPlayed = line?.played ?? false;
+    if (player.form.hasHistory) model.availability.addObservation(player, hasPlayed);
+    if (!hasPlayed) player.form.recordAbsence(getAbsenceCause(player, line));
+  }
+}
+
+/** Records a `line` of a player who had not joined its club at the deadline. */
+function recordLateSigning(
   model: Model,
   season: SeasonData,
-  { club, linesByPlayer }: Side,
+  line: StatLine,
   isOvertime: boolean,
 ): void {
-  const rosterIds = new Set(club.players.map(({ entry }) => entry.member.id));
-  for (const line of linesByPlayer.values()) {
-    if (!line.played || rosterIds.has(line.playerId)) continue;
-    const form = model.getPlayerForm(line.playerId);
-    if (form.seasonId !== season.rules.id) form.startSpell(season.rules.id, line.teamId, null);
-    form.recordAppearance(line, { isOvertime, inheritedMinutes: 0, matchupRate: 0 });
+  const form = model.getPlayerForm(line.playerId);
+  if (form.seasonId !== season.rules.id) {
+    const position = getPosition(season.players.find(({ id }) => id === line.playerId));
+    form.startSpell(season.rules.id, line.teamId, position, null);
   }
+  form.recordAppearance(line, { isOvertime, inheritedMinutes: 0, matchupRate: 0 });
 }
 
 function recordResult(model: Model, home: ClubState, away: ClubState, margin: number): void {
@@ -165,13 +159,22 @@ export function trainOnGame(
     if (opponent && venue === 1 && game.margin !== null) {
       recordResult(model, club, opponent, game.isOvertime ? 0 : game.margin);
     }
-    if (!lines.some((line) => line.played)) continue;
 
-    const side = createSide(club, opponent ?? AVERAGE_CLUB, venue, lines);
-    const totals = sumSide(side);
+    const linesByPlayer = new Map(lines.map((line) => [line.playerId, line]));
+    const appearances = listAppearances(club, linesByPlayer);
+    for (const line of lines) {
+      const isLateSigning = line.played && !appearances.some((other) => other.line === line);
+      if (isLateSigning) recordLateSigning(model, season, line, game.isOvertime);
+    }
+    if (appearances.length === 0) continue;
+
+    const side = { club, opponent: opponent ?? AVERAGE_CLUB, venue, appearances };
+    trainAvailability(model, club, linesByPlayer);
     addObservations(model, side);
-    recordPlayers(side, game.isOvertime);
-    recordLateSignings(model, season, side, game.isOvertime);
-    if (totals) recordTotals(model, totals, club, opponent);
+    const totals = sumSide(side);
+    club.form.recordOwnTotals(totals, game.isOvertime);
+    opponent?.form.recordOpponentTotals(totals);
+    recordLeagueRates(model, totals);
+    recordAppearances(side, game.isOvertime);
   }
 }

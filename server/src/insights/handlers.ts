@@ -7,7 +7,7 @@ import { Prepared } from '../http/prepared';
 import type { RoundForecast } from '../season/data';
 import type { Snapshot } from '../season/snapshot';
 import type { Context } from '../services';
-import { roundInsights } from './picks';
+import { buildInsights } from './picks';
 import { buildTrackRecord } from './track-record';
 
 type ForecastRoute = keyof typeof forecastRoutes;
@@ -35,7 +35,7 @@ export function insightHandlers({ snapshot }: Context): Handlers<ForecastRoute> 
   return {
     projections: fromForecast('projections', ({ projections }) => ({ projections })),
     insights: fromForecast('insights', (forecast, round, { almanac }) =>
-      roundInsights(forecast, almanac.market(round)),
+      buildInsights(forecast, almanac.market(round)),
     ),
     coachAnalytics: fromForecast('coachAnalytics', ({ coaches }) => ({ coaches })),
     async trackRecord() {
