@@ -1,4 +1,7 @@
+import { resolve } from 'node:path';
 import type { Database } from '@fba/server/db/connection';
+import { ingestAndArchive } from '@fba/server/ingestion/import-directory';
+import { formatReport } from '@fba/server/ingestion/report';
 import { seasonIds } from '@fba/server/season/load';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Clock } from './clock';
@@ -7,10 +10,12 @@ import { importDemo } from './seasons';
 
 const SEASON_OVER = 'There is no round left to play.';
 
-/** Each says in a sentence what it did. Neither ever turns the clock back. */
+/** Each method resolves to a message for the dev page. None sets the clock to an earlier time. */
 export interface RoundControls {
   passDeadline(): Promise<string>;
   playNextRound(): Promise<string>;
+  /** Imports the `import` directory at the dev clock's time, which `npm run ingest` cannot read. */
+  importFiles(): Promise<string>;
 }
 
 /** `demo` holds the options that the season was made with, if it is the demo season. */
@@ -39,13 +44,20 @@ export function roundControls(
 
     async playNextRound() {
       if (!demo) {
-        return 'There is nothing to play: only the demo season makes up its results. Import the next round with npm run ingest.';
+        return 'There is nothing to play: only the demo season makes up its results. Put the next round’s files into import/, pass the deadline and import them.';
       }
       const round = await nextRound();
       if (!round) return SEASON_OVER;
       const eve = await importDemo(db, { ...demo, roundsPlayed: round.number }, clock.now());
       clock.set(Math.max(clock.now(), eve));
       return `Round ${round.number} has been played.`;
+    },
+
+    async importFiles() {
+      const report = await ingestAndArchive(db, resolve('import'), [], { now: clock.now() });
+      console.log(formatReport(report));
+      const outcome = report.ok ? `Files imported: ${report.files.length}` : 'The import failed';
+      return `${outcome}. The report is in the terminal.`;
     },
   };
 }

@@ -24,6 +24,11 @@ export const createActions = (
     run: () => clock.set(clock.now() + millisecondsInDay),
   },
   'play-round': { section: 'season', label: 'Play the next round', run: rounds.playNextRound },
+  'import-files': {
+    section: 'season',
+    label: 'Import the files in import/',
+    run: rounds.importFiles,
+  },
   'refuse-purchase': {
     section: 'store',
     label: 'Refuse the next purchase',
