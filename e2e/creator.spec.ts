@@ -7,7 +7,7 @@ import {
   getNotice,
   getResultRows,
 } from './locators';
-import { openTab, pickMember, readCourtNames, readStat } from './steps';
+import { enterCreditsLeft, openTab, pickMember, readCourtNames, readStat } from './steps';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ page, signInAsManager }) => {
@@ -61,6 +61,30 @@ test('Reset restores the last fielded team', async ({ page }) => {
   await expect(getButton(page, 'Add a center')).toBeVisible();
   await getButton(page, 'Reset').click();
   await expect.poll(() => readCourtNames(page)).toEqual(namesBefore);
+});
+
+test('the picker offers players up to exactly the sale price plus the credits left', async ({
+  page,
+  world,
+}) => {
+  const names = await readCourtNames(page);
+  const { players } = await fetchLeague(world);
+  const salePrice = players.find(({ name }) => name === names.at(-1)).price;
+  const priceLimit = Math.min(
+    ...players
+      .filter(
+        ({ position, name, price }) =>
+          position === 'guard' && price > salePrice && !names.includes(name),
+      )
+      .map(({ price }) => price),
+  );
+  await openTab(page, 'My Team');
+  await enterCreditsLeft(page, (priceLimit - salePrice).toFixed(1));
+  await openTab(page, 'Creator');
+  await getCourtTile(page, names.at(-1)).click();
+  await getButton(page, 'Sort by: Average').click();
+  await getButton(page, 'Highest price').click();
+  await expect(getResultRows(page).first()).toContainText(` ${priceLimit.toFixed(1)} cr`);
 });
 
 test('the picker lists unaffordable players only on request, with the shortfall', async ({

@@ -112,6 +112,9 @@ for (const { data, ...contextOptions } of CONFIGURATIONS) {
       await checkScreen(page, 'optimizer', getHeading(page, 'Close alternatives'));
       await getButton(page, 'Apply to Creator').click();
       await checkScreen(page, 'creator', getButton(page, /, new,/));
+      await getButton(page, /^Game-day plan/).click();
+      await checkScreen(page, 'game-day-plan', getHeading(page, 'Game-day plan'));
+      await navigateBack(page);
       await getCourtTiles(page).first().click();
       await checkScreen(page, 'picker', getResultRows(page));
       await getButton(page, 'Filters').click();

@@ -19,6 +19,7 @@ import { TeamScreen } from '../features/players/team-screen';
 import { UnsentScreen } from '../features/unsent/unsent-screen';
 import { OnboardingScreen } from '../features/welcome/onboarding-screen';
 import { WelcomeScreen } from '../features/welcome/welcome-screen';
+import { consumeLaunchUrl } from '../platform/links';
 import { useTheme } from '../ui/theme';
 import type { Screens } from './routes';
 import { HomeTabs } from './tabs';
@@ -53,7 +54,7 @@ export function Navigation(): ReactElement {
   const colors = { ...DarkTheme.colors, background: theme.ground, card: theme.bar };
   return (
     <NavigationContainer
-      linking={{ prefixes: [createURL('')], config: LINKS }}
+      linking={{ prefixes: [createURL('')], config: LINKS, getInitialURL: consumeLaunchUrl }}
       theme={{ ...DarkTheme, dark: theme.scheme === 'dark', colors }}
       documentTitle={{ enabled: false }}
     >

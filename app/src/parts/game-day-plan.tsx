@@ -47,9 +47,11 @@ function AfterDay({ step: { afterDay, armband, swaps } }: { step: Step }): React
           whom={name(armband.toId)}
         />
       )}
-      {swaps.map(({ outIds, anyone, under, inId }) => {
-        const named = outIds.map(name).join(', ');
-        const who = outIds.length === 1 ? named : anyone ? 'Lowest on court' : `Lowest of ${named}`;
+      {swaps.map(({ outIds, anyone, under, inId }, index) => {
+        const outNames = outIds.map(name).join(', ');
+        const rank = index === 0 ? 'Lowest' : 'Next lowest';
+        const group = anyone ? `${rank} on court` : `${rank} of ${outNames}`;
+        const who = outIds.length === 1 ? outNames : group;
         return <Advice key={inId} who={who} under={under} move="bring on" whom={name(inId)} />;
       })}
     </Column>
@@ -82,7 +84,7 @@ export function GameDayPlan({
     <Card title="Game-day plan" aside={<Pill tone="good" label={`${signed(gain)} expected`} />}>
       <Column gap="xs">
         <Text kind="label" tone="quiet">
-          Before the deadline
+          Before the deadline, if you can come back between days
         </Text>
         <Text>
           Captain <Text kind="strong">{name(arrangement.captainId)}</Text>.
