@@ -84,6 +84,7 @@ export function createAuthenticator({ db, now, jwtSecret }: SessionServices): Au
   const claimsByToken = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKENS });
   const sessionLoader = new DataLoader((ids: readonly string[]) => loadSessions(db, ids), {
     cache: false,
+    maxBatchSize: 500,
     batchScheduleFn: (dispatch) => setImmediate(dispatch),
   });
 

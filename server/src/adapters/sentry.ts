@@ -40,6 +40,7 @@ export function sentryMonitor(dsn: string): Monitor {
   return {
     report: (error, route) =>
       void client.captureException(error, { captureContext: { tags: { route } } }),
-    close: async () => void (await client.close(TIMEOUT_MS)),
+    // Each send has its own timeout. One passed here would leave a timer that delays the exit.
+    close: async () => void (await client.close()),
   };
 }
