@@ -47,7 +47,7 @@ const caller =
     const route = routes[name];
     const reply = await app.inject({
       method: route.method,
-      url: route.path.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key])),
+      url: route.path.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key]!)),
       headers: { ...(as && { authorization: `Bearer ${as.sessionToken}` }), ...headers },
       [takesQuery(route) ? 'query' : 'payload']: input,
       ...rest,
@@ -71,7 +71,7 @@ export async function startTestServer({ data, ticking = false, services: own }: 
   });
   /** Every line that any instance has logged. */
   const logs: string[] = [];
-  const log = { level: 'info', stream: { write: (line) => logs.push(line) } } as const;
+  const log = { level: 'info', stream: { write: (line: string) => logs.push(line) } } as const;
   const apps: FastifyInstance[] = [];
 
   async function instance(overrides: Partial<Services>) {

@@ -92,7 +92,7 @@ async function deleteLineup(
  * throughout, so parallel edits are serialized across instances. Returns the lineups afterwards.
  */
 export function storeEdit(db: Database, request: EditRequest): Promise<SavedLineup[]> {
-  const { user, almanac, now, edit, key } = request;
+  const { user, almanac, now, edit } = request;
   const { id, updatedAt } = edit.type === 'save' ? edit.lineup : edit;
   return db.transaction().execute(async (trx) => {
     const { isRepeat } = await beginEdit(trx, request);
