@@ -139,6 +139,14 @@ describe('the outbox', () => {
   });
 });
 
+test('a request times out even if `fetch` ignores the abort while it reads the body', async () => {
+  useFakeTimeouts();
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(new ReadableStream()));
+  const call = phone.runtime.session.call('health');
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  await expect(call).rejects.toThrow(Unreachable);
+});
+
 describe('the clock', () => {
   test.each([-DAY, DAY])('corrects a device error of %d ms, across restarts', async (errorMs) => {
     phone.clockErrorMs = errorMs;
@@ -179,14 +187,18 @@ describe('the cache', () => {
     expect(phone.runtime.device.getState()).toMatchObject({ lastUpdated });
   });
 
-  test('is discarded when an entry is corrupt, and the outbox is not', async () => {
+  test.each([
+    ['is truncated', (entry) => entry.slice(0, 100)],
+    ['has another version', (entry) => JSON.stringify({ ...JSON.parse(entry), version: 0 })],
+  ])('is discarded when an entry %s, and the outbox is not', async (_title, modifyEntry) => {
     // React Query logs the failed restore outside production.
     for (const level of ['error', 'warn'])
       jest.spyOn(console, level).mockImplementationOnce(() => {});
     await phone.fetchSeason();
     phone.network.setFault('request-lost');
     await saveDraft(phone, { name: 'Kept' });
-    phone.storageEntries.set('v1/cache/["season"]', '{"state":');
+    const key = 'v1/cache/["season"]';
+    phone.storageEntries.set(key, modifyEntry(phone.storageEntries.get(key)));
     await phone.restartApp();
     expect(phone.runtime.queries.getQueryData(['season'])).toBeUndefined();
     expect(phone.getLineups()).toMatchObject([{ name: 'Kept' }]);
@@ -230,6 +242,16 @@ describe('the account', () => {
     await deliverPurchase(session, queries, { ...purchase, finish: async () => {} });
     await sync;
     expect(session.state.getState().user.tier).toBe('pro');
+  });
+
+  test('receives the consent that was given on Welcome, before signing in', async () => {
+    const { session, setConsent, syncAccount } = phone.runtime;
+    await session.signOut();
+    await setConsent(true);
+    const signedIn = await server.signIn();
+    await session.signIn(signedIn);
+    await syncAccount();
+    expect((await server.call('me', { as: signedIn })).body.analyticsConsent).toBe(true);
   });
 
   test('leaves no entry with its id in storage after deletion', async () => {

@@ -139,7 +139,9 @@ async function runScenario(user, phones, steps) {
   const outcomes = submittedEdits.map(getOutcome);
   expect(outcomes).not.toContain('lost');
   expect(outcomes).not.toContain('waiting');
-  const stored = sortBy(await loadSavedLineups(server.db, user.id, almanac.league.season.id), ['id']);
+  const stored = sortBy(await loadSavedLineups(server.db, user.id, almanac.league.season.id), [
+    'id',
+  ]);
   for (const phone of phones) expect(sortBy(phone.getLineups(), ['id'])).toEqual(stored);
 
   // Repeats had no effect: the database equals each accepted edit applied once, in order.

@@ -33,6 +33,25 @@ interface ClientOptions {
   onUnreachable: () => void;
 }
 
+/** Resolves to undefined after a network error, a body that is not JSON, or REQUEST_TIMEOUT_MS. */
+function fetchJson(
+  url: string,
+  init: RequestInit,
+): Promise<{ response: Response; json: unknown } | undefined> {
+  return new Promise((resolve) => {
+    const controller = new AbortController();
+    const timeout = setTimeout(() => {
+      controller.abort();
+      // On Android, expo/fetch never settles `json()` if the body is cut off, even after an abort.
+      resolve(undefined);
+    }, REQUEST_TIMEOUT_MS);
+    fetch(url, { ...init, signal: controller.signal })
+      .then(async (response) => resolve({ response, json: await response.json() }))
+      .catch(() => resolve(undefined))
+      .finally(() => clearTimeout(timeout));
+  });
+}
+
 export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOptions): Call {
   return async (name, { params, input, idempotencyKey, token } = {}) => {
     const { method, path, access, output }: Route = routes[name];
@@ -50,12 +69,7 @@ export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOption
     };
 
     const startTime = performance.now();
-    const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    const result = await fetch(url, { method, headers, body, signal: controller.signal })
-      .then(async (response) => ({ response, json: (await response.json()) as unknown }))
-      .catch(() => undefined)
-      .finally(() => clearTimeout(timeout));
+    const result = await fetchJson(url, { method, headers, body });
 
     // A response without the time header comes from a captive portal or a proxy, not from the API.
     const serverTime = Number(result?.response.headers.get(SERVER_TIME_HEADER));

@@ -7,7 +7,11 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { keysUnder, storageKey, type Storage } from './stored';
 
+/** Increment it when a cached response changes shape. The cache is discarded; the outbox is not. */
+const CACHE_VERSION = 1;
+
 type StoredQuery = DehydratedState['queries'][number];
+type CacheEntry = { version: number; query: StoredQuery };
 type ErrorListener = (error: unknown) => void;
 
 /**
@@ -20,7 +24,7 @@ function createPersister(storage: Storage, onWriteError: ErrorListener): Persist
   async function writeQuery(key: string, query: StoredQuery): Promise<void> {
     written.set(key, query.state.data);
     try {
-      await storage.setItem(key, JSON.stringify(query));
+      await storage.setItem(key, JSON.stringify({ version: CACHE_VERSION, query }));
     } catch (error) {
       // The next change of the cache writes this entry again.
       if (written.has(key)) written.set(key, undefined);
@@ -42,8 +46,10 @@ function createPersister(storage: Storage, onWriteError: ErrorListener): Persist
       ]).catch(onWriteError);
     },
     async restoreClient() {
-      const read = async (key: string): Promise<StoredQuery> => {
-        const query = JSON.parse((await storage.getItem(key)) ?? '') as StoredQuery;
+      const readQuery = async (key: string): Promise<StoredQuery> => {
+        const { version, query } = JSON.parse((await storage.getItem(key)) ?? '') as CacheEntry;
+        if (version !== CACHE_VERSION)
+          throw new Error(`${key} has version ${version}, expected ${CACHE_VERSION}`);
         written.set(key, query.state.data);
         // What is restored is data to show until it has been fetched again, never a stored failure.
         return {
@@ -51,7 +57,7 @@ function createPersister(storage: Storage, onWriteError: ErrorListener): Persist
           state: { ...query.state, status: 'success', error: null, isInvalidated: true },
         };
       };
-      const queries = await Promise.all((await keysUnder(storage, 'cache')).map(read));
+      const queries = await Promise.all((await keysUnder(storage, 'cache')).map(readQuery));
       return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
     },
     async removeClient() {
