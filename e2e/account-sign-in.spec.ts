@@ -70,3 +70,11 @@ test('Sign in with Apple works, with a retry after a failure', async ({
   await getButton(page, 'Retry').click();
   await expectOnboarding(page);
 });
+
+test('a used link leaves a signed-in manager in the app', async ({ page, world, signIn }) => {
+  const { user } = await signIn();
+  await expectOnboarding(page);
+  await page.goto(`/sign-in?token=${world.standIns.mail.signInOf(user.email).token}`);
+  await expect(getNotice(page, `already signed in as ${user.email}`)).toBeVisible();
+  await expect(getButton(page, 'Record your team')).toBeVisible();
+});

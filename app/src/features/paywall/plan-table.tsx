@@ -31,7 +31,7 @@ export function PlanTable(): ReactElement {
         <TierPill tier={tier} />
       ))}
       rows={[
-        { label: 'Optimizer', cells: ['Half the trades', 'All trades and coach'] },
+        { label: 'Optimizer', cells: ['Half the\ntrades', 'All trades\nand coach'] },
         { label: 'Drafts a round', cells: PAID_TIERS.map((tier) => String(DRAFT_LIMITS[tier])) },
         from('pro', 'Projections and matchups'),
         from('pro', 'Insights and defenses'),

@@ -9,8 +9,10 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 
 export function EmailSignIn({
+  onMailSent,
   onSignedIn,
 }: {
+  onMailSent: () => void;
   onSignedIn: (signedIn: SignedIn) => Promise<void>;
 }): ReactElement {
   const { session } = useRuntime();
@@ -31,8 +33,14 @@ export function EmailSignIn({
       verify.reset();
       setCode('');
       setSentTo(email);
+      onMailSent();
     },
   });
+
+  const changeEmail = (text: string): void => {
+    setTyped(text);
+    if (request.isError) request.reset();
+  };
 
   if (sentTo === undefined) {
     return (
@@ -44,8 +52,8 @@ export function EmailSignIn({
           autoComplete="email"
           autoCapitalize="none"
           value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={() => request.mutate()}
+          onChangeText={changeEmail}
+          onSubmitEditing={() => request.isPending || request.mutate()}
           error={request.error?.message}
         />
         <Button

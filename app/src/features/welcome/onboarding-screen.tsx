@@ -24,7 +24,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   }
   return (
     <Page
-      title={`Who did you field in round ${lastStarted.number}?`}
+      title={`Who did you field in round\u00a0${lastStarted.number}?`}
       message="Copy your team from the official game. It takes about a minute, and your budget and trades start from it."
     >
       <Button

@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { Notice, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { tell } from '../../ui/toasts';
 import { EmailSignIn } from './email-sign-in';
 import { Page } from './page';
 
@@ -34,6 +35,13 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
   const { mutate: openLink, ...link } = useMutation({
     mutationFn: (token: string) =>
       session.call('verifyEmailSignIn', { input: { token } }).then(completeSignIn),
+    // A used link comes again on a second tap, and when Android restores the app from its recents.
+    onError(error) {
+      const current = session.state.getState();
+      if (!isFinal(error) || current.token === null) return;
+      tell(`You’re already signed in${current.user?.email ? ` as ${current.user.email}` : ''}`);
+      goBack(navigation);
+    },
   });
   useEffect(() => {
     if (token) openLink(token);
@@ -67,7 +75,11 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
           {link.error.message}
         </Notice>
       )}
-      {link.isPending ? <Skeleton rows={2} /> : <EmailSignIn onSignedIn={completeSignIn} />}
+      {link.isPending ? (
+        <Skeleton rows={2} />
+      ) : (
+        <EmailSignIn onMailSent={link.reset} onSignedIn={completeSignIn} />
+      )}
       {apple && <apple.Button onPress={() => withApple.isPending || withApple.mutate()} />}
       {withApple.error && (
         <Notice tone="bad" action={{ label: 'Retry', onPress: withApple.mutate }}>
