@@ -23,9 +23,9 @@ export interface Constraint {
   capacitySets: CapacitySet[];
 }
 
-export const createResource = (getUsage: Resource['getUsage'], isWeighted = false): Resource => ({
+const createResource = (getUsage: Resource['getUsage']): Resource => ({
   getUsage,
-  isWeighted,
+  isWeighted: false,
 });
 
 const createCounter = (predicate: (candidate: Candidate) => boolean): Resource =>

@@ -22,7 +22,7 @@ describe('against HiGHS', () => {
           { ...BENCH_RULES, bench: null, maxPerClub: 2 },
           generateRules(random, 5),
         ][index % 3],
-        distribution: random.pick(['realistic', 'realistic', 'negative', 'discrete']),
+        distribution: random.pick(['realistic', ...DISTRIBUTIONS]),
         clubCount: 10,
         playersPerPosition: 16,
         dayCount: random.pick([1, 2, 3]),

@@ -3,7 +3,7 @@ import { formatTenths } from '@fba/core/rules/money';
 import { SLOTS, squadSize } from '@fba/core/rules/squad';
 import { sumBy } from 'es-toolkit';
 import type { Candidate, Problem } from './problem';
-import { createSumScoring } from './scoring';
+import { MIN_COST_SCORING } from './scoring';
 import { findBestSquads } from './search';
 import { createSearchSpace } from './search-space';
 
@@ -36,10 +36,7 @@ export function findTrivialInfeasibility({
 function findMinCost(problem: Problem): number | undefined {
   const budget = getCost(problem.candidates);
   const space = createSearchSpace({ ...problem, objective: 'points', budget }, 1);
-  const [cheapest] = findBestSquads(
-    space,
-    createSumScoring(({ tenths }) => -tenths),
-  );
+  const [cheapest] = findBestSquads(space, MIN_COST_SCORING);
   return cheapest && getCost(cheapest.members);
 }
 

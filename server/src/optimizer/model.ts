@@ -53,12 +53,12 @@ function createItem(candidate: Candidate, scoring: Scoring, resources: Resource[
       resourceIndex,
     });
   });
-  const value = scoring.getValue(candidate);
   return {
     candidate,
-    value: scoring.isWeighted
-      ? { constant: 0, perWeight: value }
-      : { constant: value, perWeight: 0 },
+    value: {
+      constant: scoring.getConstantValue(candidate),
+      perWeight: scoring.getValuePerWeight(candidate),
+    },
     tieBreakCost: scoring.getTieBreakCost(candidate),
     usages,
   };
@@ -71,8 +71,9 @@ export function buildModel(space: SearchSpace, scoring: Scoring): Model {
     capacities,
     penalty: penalty * scoring.penaltyScale,
   }));
-  const totalWeight = scoring.isWeighted ? getTotalWeight(space) : squadSize(problem.rules);
-  const maxValue = totalWeight * getMaxAbsolute(candidates, scoring.getValue);
+  const maxValue =
+    squadSize(problem.rules) * getMaxAbsolute(candidates, scoring.getConstantValue) +
+    getTotalWeight(space) * getMaxAbsolute(candidates, scoring.getValuePerWeight);
   const maxPenalty = getMaxAbsolute(capacitySets, ({ penalty }) => penalty);
   return {
     resultCount,

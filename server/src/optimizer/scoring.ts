@@ -14,9 +14,9 @@ export interface Score {
 
 /** An objective function, as per-candidate terms. */
 export interface Scoring {
-  getValue(candidate: Candidate): number;
-  /** Whether the value is multiplied by the role weight. */
-  isWeighted: boolean;
+  getConstantValue(candidate: Candidate): number;
+  /** Multiplied by the role weight. */
+  getValuePerWeight(candidate: Candidate): number;
   getTieBreakCost(candidate: Candidate): number;
   /** The smallest possible difference between two unequal scores. */
   resolution: number;
@@ -29,34 +29,35 @@ export const compareScores = (a: Score, b: Score): number =>
   b.value - a.value || a.tieBreakCost - b.tieBreakCost;
 
 /**
- * Orders lexicographically: weighted member value minus penalty, expected points, fewer trades,
- * lower cost. One unit of each criterion is scaled above the whole range of the later ones.
+ * Orders lexicographically: the problem's objective, expected points, fewer trades, lower cost.
+ * One unit of each criterion is scaled above the whole range of the later ones.
  */
-export function createValueScoring(space: SearchSpace): Scoring {
+export function createObjectiveScoring(space: SearchSpace): Scoring {
   const { problem, candidates } = space;
   const { rules, objective, budget } = problem;
-  const differsFromPoints = objective === 'consistency' || hasTurnPenalty(problem);
-  const pointsRange =
-    2 * getMaxAbsolute(candidates, ({ points }) => points) * getTotalWeight(space);
-  const valueScale = differsFromPoints ? pointsRange + 1 : 0;
+  const objectiveScale =
+    2 * getMaxAbsolute(candidates, ({ points }) => points) * getTotalWeight(space) + 1;
+  const riseScale = objective === 'budgetGain' ? objectiveScale : 0;
+  const memberValueScale =
+    objective === 'consistency' || hasTurnPenalty(problem) ? objectiveScale : 0;
   const tradeCost = budget + 1;
   // A power of two, so that sums of tie-break costs are exact.
   const resolution = 2 ** -Math.ceil(Math.log2((squadSize(rules) + 1) * tradeCost));
   return {
-    getValue: (candidate) => valueScale * getMemberValue(objective, candidate) + candidate.points,
-    isWeighted: true,
+    getConstantValue: ({ rise }) => riseScale * rise,
+    getValuePerWeight: (candidate) =>
+      memberValueScale * getMemberValue(objective, candidate) + candidate.points,
     getTieBreakCost: (candidate) =>
       resolution * ((isTrade(problem, candidate) ? tradeCost : 0) + candidate.tenths),
     resolution,
-    penaltyScale: valueScale * getWeightScale(rules),
+    penaltyScale: memberValueScale * getWeightScale(rules),
   };
 }
 
-/** Orders by the unweighted sum of the integer `getValue`, with no tie-break. */
-export const createSumScoring = (getValue: Scoring['getValue']): Scoring => ({
-  getValue,
-  isWeighted: false,
+export const MIN_COST_SCORING: Scoring = {
+  getConstantValue: ({ tenths }) => -tenths,
+  getValuePerWeight: () => 0,
   getTieBreakCost: () => 0,
   resolution: 1,
   penaltyScale: 0,
-});
+};

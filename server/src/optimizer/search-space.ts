@@ -1,9 +1,7 @@
-import { squadSize } from '@fba/core/rules/squad';
 import { sumBy } from 'es-toolkit';
 import {
   createClubConstraints,
   createConstraints,
-  createResource,
   createUpperBound,
   type Constraint,
   type Resource,
@@ -46,15 +44,10 @@ export const getMaxAbsolute = <Element>(
   getValue: (element: Element) => number,
 ): number => elements.reduce((max, element) => Math.max(max, Math.abs(getValue(element))), 0);
 
-/** Requires a total usage of at least `minTotal`, as an upper bound on the complementary usage. */
-export function addLowerBound(
-  space: SearchSpace,
-  minTotal: number,
-  { getUsage, isWeighted }: Resource,
-): SearchSpace {
-  const maxUsage = getMaxAbsolute(space.candidates, getUsage);
-  const maxTotal = maxUsage * (isWeighted ? getTotalWeight(space) : squadSize(space.problem.rules));
-  const complement = createResource((candidate) => maxUsage - getUsage(candidate), isWeighted);
-  const constraint = createUpperBound(maxTotal - minTotal, complement);
+/** Adds `sum(points × weight) >= minPoints`, as an upper bound on the shortfall from the maximum. */
+export function requireMinPoints(space: SearchSpace, minPoints: number): SearchSpace {
+  const maxPoints = getMaxAbsolute(space.candidates, ({ points }) => points);
+  const shortfall: Resource = { getUsage: ({ points }) => maxPoints - points, isWeighted: true };
+  const constraint = createUpperBound(maxPoints * getTotalWeight(space) - minPoints, shortfall);
   return { ...space, constraints: [...space.constraints, constraint] };
 }

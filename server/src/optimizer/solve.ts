@@ -1,46 +1,25 @@
 import type { Selection } from '@fba/core/api/lineups';
-import { sumBy, uniq } from 'es-toolkit';
-import { createResource } from './constraints';
 import type { ScoredSquad } from './incumbents';
 import { explainInfeasibility, findTrivialInfeasibility } from './infeasibility';
 import { assignRoles, getMinPoints } from './objectives';
-import type { Candidate, Problem } from './problem';
-import { createSumScoring, createValueScoring } from './scoring';
+import type { Problem } from './problem';
+import { createObjectiveScoring } from './scoring';
 import { findBestSquads } from './search';
-import { addLowerBound, createSearchSpace, type SearchSpace } from './search-space';
+import { createSearchSpace, requireMinPoints, type SearchSpace } from './search-space';
 
 /** The best lineups in descending order, or the user-facing reason that none is valid. */
 export type Solution = { lineups: [Selection, ...Selection[]] } | { infeasibilityReason: string };
 
-const getRise = ({ rise }: Candidate): number => rise;
+const maximizeObjective = (space: SearchSpace): ScoredSquad[] =>
+  findBestSquads(space, createObjectiveScoring(space));
 
-const PRICE_RISE = createResource(getRise);
-const WEIGHTED_POINTS = createResource(({ points }) => points, true);
-
-const maximizeValue = (space: SearchSpace): ScoredSquad[] =>
-  findBestSquads(space, createValueScoring(space));
-
-/**
- * Three stages: maximize points; maximize the price rise subject to `minPoints`; then, for each of
- * the best rises, rank the squads with that rise by the tie-breaks.
- */
+/** Two stages: maximize points, then maximize the price rise subject to a lower bound on points. */
 function maximizeBudgetGain(problem: Problem, resultCount: number): ScoredSquad[] {
-  const [pointsOptimum] = maximizeValue(createSearchSpace({ ...problem, objective: 'points' }, 1));
+  const pointsSpace = createSearchSpace({ ...problem, objective: 'points' }, 1);
+  const [pointsOptimum] = maximizeObjective(pointsSpace);
   if (!pointsOptimum) return [];
   const minPoints = getMinPoints(pointsOptimum.weightedPoints);
-  const space = createSearchSpace(problem, resultCount);
-  const riseOptima = findBestSquads(
-    addLowerBound(space, minPoints, WEIGHTED_POINTS),
-    createSumScoring(getRise),
-  );
-  return uniq(riseOptima.map(({ value }) => value))
-    .flatMap((rise) =>
-      maximizeValue(addLowerBound(space, rise, PRICE_RISE)).filter(
-        ({ members, weightedPoints }) =>
-          weightedPoints >= minPoints && sumBy(members, getRise) === rise,
-      ),
-    )
-    .slice(0, resultCount);
+  return maximizeObjective(requireMinPoints(createSearchSpace(problem, resultCount), minPoints));
 }
 
 /** Solves `problem` exactly, for up to `resultCount` lineups with distinct member sets. */
@@ -51,7 +30,7 @@ export function solveProblem(problem: Problem, resultCount = 1): Solution {
   const squads =
     objective === 'budgetGain'
       ? maximizeBudgetGain(problem, resultCount)
-      : maximizeValue(createSearchSpace(problem, resultCount));
+      : maximizeObjective(createSearchSpace(problem, resultCount));
   const [best, ...others] = squads.map(({ members }) => assignRoles(rules, objective, members));
   return best
     ? { lineups: [best, ...others] }
