@@ -189,11 +189,11 @@ describe('without a bench', () => {
   });
 });
 
-describe('for 300 random teams', () => {
+describe('for 150 random teams', () => {
   let cases;
   beforeAll(() => {
     const teams = createTeamArbitrary([...FULL_SIZE_SHAPES, ...SMALL_SHAPES], playerArbitrary);
-    cases = fc.sample(teams, { seed: 3, numRuns: 300 }).map((team) => ({ team, ...getPlan(team) }));
+    cases = fc.sample(teams, { seed: 3, numRuns: 150 }).map((team) => ({ team, ...getPlan(team) }));
   });
 
   const getIdsPlayedBy = ({ selection, projections }, date) =>

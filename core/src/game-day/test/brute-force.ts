@@ -9,12 +9,15 @@ const getPlayedIds = ({ projections, selection }, scores) =>
   selection.playerIds.filter((id) => scores.has(id) || projections.get(id).fixture !== 'scheduled');
 
 /** A player who has played keeps his role or goes to the bench, and does not become captain. */
+const allowsChange = (rules, from, to, playedIds) =>
+  playedIds.every((id) => {
+    if (to.captainId === id && from.captainId !== id) return false;
+    const newRole = roleOf(rules, to, id);
+    return newRole === 'bench' || newRole === roleOf(rules, from, id);
+  });
+
 export const isLegalChange = (team, from, to, scores) =>
-  getPlayedIds(team, scores).every(
-    (id) =>
-      ['bench', roleOf(team.rules, from, id)].includes(roleOf(team.rules, to, id)) &&
-      (to.captainId !== id || from.captainId === id),
-  );
+  allowsChange(team.rules, from, to, getPlayedIds(team, scores));
 
 /** The total of `selection`, with projections for the members who are not in `scores`. */
 export const getTotal = ({ rules, projections }, selection, scores) =>
@@ -62,14 +65,15 @@ export function findOptimalTotal(team, initialSelection = null, initialScores = 
 
   function search(current, scores) {
     const days = getRemainingDays(team, scores);
+    const playedIds = getPlayedIds(team, scores);
     // The roles of later players can change again, so selections that differ only there are equal.
-    const committedIds = [...getPlayedIds(team, scores), ...(days[0] ?? [])];
+    const committedIds = [...playedIds, ...(days[0] ?? [])];
     const getKey = (selection) =>
       committedIds
         .map((id) => [roleOf(team.rules, selection, id), selection.captainId === id])
         .join();
     const legal = selections.filter(
-      (next) => !current || isLegalChange(team, current, next, scores),
+      (next) => !current || allowsChange(team.rules, current, next, playedIds),
     );
     const candidates = days.length > 1 ? uniqBy(legal, getKey) : legal;
     const totals = candidates.map((next) =>
