@@ -17,7 +17,7 @@ import { createSeasonLog } from './season-log';
 import { trainOnGame } from './training';
 
 /** Older seasons would add to every import's time, and almost nothing to its forecasts. */
-const MAX_EARLIER_SEASONS = 3;
+const MAX_EARLIER_SEASONS = 2;
 
 function forecastRound(context: RoundContext, rosters: Rosters): RoundForecast {
   const clubs = [...context.clubs.values()];
