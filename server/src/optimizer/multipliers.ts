@@ -3,7 +3,7 @@ import { MasterProblem } from './master-problem';
 import { evaluateTerm, type Model } from './model';
 import type { Relaxation } from './relaxation';
 
-// These affect speed only. The first two are relative to the model's `maxMagnitude`.
+// These affect speed only. The first two are relative to the magnitude of the scores.
 const ARTIFICIAL_SCORE = -1e4;
 const CONVERGENCE_TOLERANCE = 1e-13;
 const MAX_ITERATIONS = 400;
@@ -25,9 +25,10 @@ export function optimizeMultipliers(
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     relaxation.setMultipliers(multipliers);
     const capacitySet = maxBy(capacitySets, (set) => relaxation.getCapacityBound(set))!;
-    const convergedBound = master.getObjectiveValue() + CONVERGENCE_TOLERANCE * maxMagnitude;
+    const capacityBound = relaxation.getCapacityBound(capacitySet);
+    const tolerance = CONVERGENCE_TOLERANCE * (maxMagnitude + Math.abs(capacityBound));
     const target =
-      Math.max(convergedBound, infeasibleBound) - relaxation.getCapacityBound(capacitySet);
+      Math.max(master.getObjectiveValue() + tolerance, infeasibleBound) - capacityBound;
     // Partial pricing: the other patterns are evaluated only when this one has no improving column.
     if (relaxation.solvePattern(pattern) <= target) {
       pattern = maxBy(patterns, (other) => relaxation.getPatternBound(other))!;
