@@ -1,11 +1,46 @@
+const SWC = [
+  '@swc/jest',
+  { module: { type: 'commonjs' }, jsc: { transform: { react: { runtime: 'automatic' } } } },
+];
+const ES_ONLY_PACKAGES = 'jose|uuid|arktype|arkregex|@ark|d3-[a-z-]+|internmap';
+/** These need neither Flow support nor a Babel plugin, and swc compiles them many times faster. */
+const SWC_NATIVE_PACKAGES = [
+  ES_ONLY_PACKAGES,
+  '@react-navigation|standard-navigation',
+  '@sentry[a-z-]*',
+  '@shopify',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-native-(gesture-handler|reanimated|redash|screens|svg|worklets)',
+].join('|');
+const BABEL_NATIVE_PACKAGES = '@?(react-native|expo)[a-z-]*|sonner-native';
+
 const node = {
   testEnvironment: 'node',
-  transform: { '\\.m?[jt]sx?$': ['@swc/jest', { module: { type: 'commonjs' } }] },
-  // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|uuid|arktype|arkregex|@ark|d3-random)/)'],
+  transform: { '\\.m?[jt]sx?$': SWC },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_ONLY_PACKAGES})/)`],
   // Looking up a global is slow inside jest's sandbox, and the model and the search do it a lot.
   sandboxInjectedGlobals: ['Math', 'Infinity', 'Number', 'Float64Array'],
 };
+
+const createNativeProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app'],
+  testMatch: ['<rootDir>/app/test/native/*.test.tsx'],
+  setupFiles: ['<rootDir>/app/test/native/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/app/test/native/timers.ts'],
+  // Metro takes this package's source. Its `main` holds worklets compiled for Reanimated 2.
+  moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
+  transform: {
+    [`/node_modules/(${SWC_NATIVE_PACKAGES})/.*\\.m?[jt]sx?$`]: SWC,
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${SWC_NATIVE_PACKAGES}|${BABEL_NATIVE_PACKAGES})/)`],
+});
 
 export default {
   testTimeout: 60_000,
@@ -16,5 +51,7 @@ export default {
     { ...node, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev/src'] },
     { ...node, displayName: 'billing', roots: ['<rootDir>/billing'] },
     { ...node, displayName: 'app', roots: ['<rootDir>/app'], testMatch: ['**/*.test.ts'] },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };
