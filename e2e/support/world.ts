@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { SignedIn } from '@fba/core/api/accounts';
 import type { Tier } from '@fba/core/api/fields';
 import type { BrowserContext, Page } from '@playwright/test';
@@ -19,7 +20,10 @@ export async function startWorld(appUrl: string, data: TestData = 'demo') {
     services: { appLink: `${appUrl}/` },
   });
   const { db, clock, standIns } = server;
-  const apiUrl = await server.listen();
+  // fastify's own `listen` would start the Optimizer's threads, which most tests never use.
+  const httpServer = (await server.app.ready()).server.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
 
   return {
     ...server,
