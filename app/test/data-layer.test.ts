@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { Refused } from '@fba/core/api/refusals';
+import { connect } from '../../server/src/db/connection';
 import { DAY, MINUTE, startTestServer } from '../../server/test/harness';
 import { REQUEST_TIMEOUT_MS, Unreachable } from '../src/data/client';
 import { deliverPurchase } from '../src/data/delivery';
@@ -24,8 +27,8 @@ afterEach(async () => {
   await Promise.all(startedPhones.map((started) => started.close()));
 });
 
-async function addPhone(signedIn) {
-  startedPhones.push(await startPhone(server, signedIn));
+async function addPhone(signedIn, { app } = server) {
+  startedPhones.push(await startPhone({ ...server, app }, signedIn));
   return startedPhones.at(-1);
 }
 
@@ -145,6 +148,16 @@ test('a request times out even if `fetch` ignores the abort while it reads the b
   const call = phone.runtime.session.call('health');
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
   await expect(call).rejects.toThrow(Unreachable);
+});
+
+test('a database outage counts as offline, so that screens show when they were last updated', async () => {
+  const deadDatabase = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+  await once(deadDatabase, 'listening');
+  const db = connect(`postgres://test@127.0.0.1:${deadDatabase.address().port}/test`);
+  const { runtime } = await addPhone(account, await server.startInstance({ db }));
+  await runtime.refresh();
+  deadDatabase.close();
+  expect(runtime.online.getState()).toBe(false);
 });
 
 describe('the clock', () => {

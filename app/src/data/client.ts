@@ -29,7 +29,7 @@ interface ClientOptions {
   apiUrl: string;
   /** Called for each response of the API, which read `serverTime` within the last `durationMs`. */
   onResponse: (serverTime: number, durationMs: number) => void;
-  /** Called for each request that rejects with `Unreachable`. */
+  /** Called when a request shows that the API or its database can't be reached. */
   onUnreachable: () => void;
 }
 
@@ -77,10 +77,12 @@ export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOption
       onUnreachable();
       throw new Unreachable();
     }
-    onResponse(serverTime, performance.now() - startTime);
-    if (result.response.ok) return output.assert(result.json) as never;
-    const { code, message } = RefusalBody.assert(result.json);
-    throw new Refused(code as RefusalCode, message);
+    const refusal = result.response.ok ? undefined : RefusalBody.assert(result.json);
+    // A GET is `unavailable` only if the database is down, when the app must fall back on its cache.
+    if (refusal?.code !== 'unavailable') onResponse(serverTime, performance.now() - startTime);
+    else if (method === 'GET') onUnreachable();
+    if (refusal) throw new Refused(refusal.code as RefusalCode, refusal.message);
+    return output.assert(result.json) as never;
   };
 }
 

@@ -1,4 +1,5 @@
 import type { SavedLineup } from '@fba/core/api/lineups';
+import type { Edit } from '@fba/core/rules/edits';
 import { membersOf } from '@fba/core/rules/squad';
 import type { ReactElement } from 'react';
 import { useLineups, useOutbox } from '../../data/lineups';
@@ -71,6 +72,14 @@ function useRescues(): (lineup: SavedLineup, refused: RefusedEdit) => Action[] {
   };
 }
 
+/** `lineup` is undefined for a deletion whose lineup has since been removed on another device. */
+function formatEditTitle(edit: Edit, lineup: SavedLineup | undefined): string {
+  if (!lineup) return 'Deleting a lineup';
+  const name = lineup.kind === 'draft' ? `“${lineup.name}”` : 'your fielded team';
+  if (edit.type === 'delete') return `Deleting ${name}`;
+  return `${lineup.state === 'locked' ? 'Locking' : 'Saving'} ${name}`;
+}
+
 function RefusedCard({ refused }: { refused: RefusedEdit }): ReactElement {
   const season = useSeason();
   const { all } = useLineups();
@@ -79,7 +88,6 @@ function RefusedCard({ refused }: { refused: RefusedEdit }): ReactElement {
   const { key, edit, refusal } = refused;
   const lineup = edit.type === 'save' ? edit.lineup : all.find(({ id }) => id === edit.id);
   const round = season.almanac.round(lineup?.roundId ?? '');
-  const name = lineup?.kind === 'draft' ? `“${lineup.name}”` : 'your fielded team';
   const discard = (): void =>
     confirm('Discard this change?', 'It is kept nowhere else.', {
       label: 'Discard it',
@@ -87,10 +95,7 @@ function RefusedCard({ refused }: { refused: RefusedEdit }): ReactElement {
       onPress: () => outbox?.dismiss(key).catch(tellFailure),
     });
   return (
-    <Card
-      title={`${edit.type === 'delete' ? 'Deleting' : lineup?.state === 'locked' ? 'Locking' : 'Saving'} ${name}`}
-      aside={round && `Round ${round.number}`}
-    >
+    <Card title={formatEditTitle(edit, lineup)} aside={round && `Round ${round.number}`}>
       <Notice tone="bad">{refusal.message}</Notice>
       {lineup && (
         <Text kind="note">
