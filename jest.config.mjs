@@ -30,8 +30,6 @@ const createNativeProject = (platform) => ({
   testMatch: ['<rootDir>/app/test/native/*.test.tsx'],
   setupFiles: ['<rootDir>/app/test/native/setup.ts'],
   setupFilesAfterEnv: ['<rootDir>/app/test/native/timers.ts'],
-  // Metro takes this package's source. Its `main` holds worklets compiled for Reanimated 2.
-  moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
   transform: {
     [`/node_modules/(${SWC_NATIVE_PACKAGES})/.*\\.m?[jt]sx?$`]: SWC,
     '\\.[jt]sx?$': [

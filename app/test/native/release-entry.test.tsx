@@ -4,8 +4,9 @@ import { configure, fireEvent, render, screen, waitFor } from '@testing-library/
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { File } from 'expo-file-system';
 import { getLinkingURL } from 'expo-linking';
-import { NativeModulesProxy } from 'expo-modules-core';
 import { AppRegistry, Platform, Share } from 'react-native';
+
+const { NativeModulesProxy } = jest.requireMock('expo-modules-core');
 
 configure({ asyncUtilTimeout: 30_000 });
 /** A query walks the whole tree, and at the default interval it leaves background renders no time. */
@@ -30,7 +31,9 @@ beforeAll(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Each platform takes one of the two scoring rules, so that both courts are rendered.
   const data = Platform.OS === 'ios' ? 'demo' : 'bench';
-  serverProcess = fork(`${__dirname}/server-process.ts`, [data], { execArgv: ['--import', 'tsx'] });
+  serverProcess = fork(require.resolve('./server-process.ts'), [data], {
+    execArgv: ['--import', 'tsx'],
+  });
   serverExit = once(serverProcess, 'exit');
   [server] = await Promise.race([once(serverProcess, 'message'), serverExit]);
   expect(serverProcess.exitCode).toBeNull();
