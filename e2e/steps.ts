@@ -63,15 +63,18 @@ export async function lockDraft(page, draftName) {
 export async function triggerRenderError(page, message) {
   await openTab(page, 'My Team');
   await expect(getCourtTiles(page)).toHaveCount(11);
-  const originalToFixed = await page.evaluateHandle((message) => {
-    const { toFixed } = Number.prototype;
-    Number.prototype.toFixed = function (digits) {
-      if (digits === 1) throw new Error(message);
-      return toFixed.call(this, digits);
-    };
-    return toFixed;
-  }, message);
-  await getButton(page, 'Previous round').click();
+  const originalToFixed = await getButton(page, 'Previous round').evaluateHandle(
+    (button, message) => {
+      const { toFixed } = Number.prototype;
+      Number.prototype.toFixed = function (digits) {
+        if (digits === 1) throw new Error(message);
+        return toFixed.call(this, digits);
+      };
+      button.click();
+      return toFixed;
+    },
+    message,
+  );
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await page.evaluate((toFixed) => {
     Number.prototype.toFixed = toFixed;

@@ -5,7 +5,7 @@ import type { Market } from '@fba/core/rules/almanac';
 import type { Projections } from '@fba/core/rules/outlook';
 import { startersOf } from '@fba/core/rules/roles';
 import { sameSelection } from '@fba/core/rules/squad';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useSeason } from '../data/season';
 import { Button } from '../ui/button';
 import { Pill } from '../ui/figures';
@@ -77,7 +77,10 @@ export function GameDayPlan({
 }: Props): ReactElement | null {
   const season = useSeason();
   const { rules } = season;
-  const { arrangement, gain, steps } = planGameDays(rules, market, projections, selection);
+  const { arrangement, gain, steps } = useMemo(
+    () => planGameDays(rules, market, projections, selection),
+    [rules, market, projections, selection],
+  );
   if (steps.length === 0) return fallback ?? null;
   const name = (id: string | null): string => shortNameOf(season, id);
   return (

@@ -1,5 +1,5 @@
 import type { Round } from '@fba/core/api/league';
-import { MAX_NAME_LENGTH, type Selection } from '@fba/core/api/lineups';
+import { MAX_NAME_LENGTH, type SavedLineup, type Selection } from '@fba/core/api/lineups';
 import { selectionOf } from '@fba/core/rules/squad';
 import { isRefusal } from '../data/client';
 import { useLineups } from '../data/lineups';
@@ -18,13 +18,21 @@ interface Saving {
   addDraft(
     round: Round,
     selection: Selection,
-    options?: { name?: string; settles?: string },
+    options?: { name?: string; namePrefix?: string; settles?: string },
   ): Promise<boolean>;
   record(
     round: Round,
     selection: Selection,
     options?: { bank?: number; settles?: string },
   ): Promise<boolean>;
+}
+
+/** Appends to `prefix` the new draft's position, or the next number that makes the name unique. */
+function createDraftName(prefix: string, drafts: SavedLineup[]): string {
+  const names = drafts.map(({ name }) => name);
+  let suffix = drafts.length + 1;
+  while (names.includes(`${prefix} ${suffix}`)) suffix++;
+  return `${prefix} ${suffix}`;
 }
 
 export function useSaving(): Saving {
@@ -61,18 +69,14 @@ export function useSaving(): Saving {
 
   return {
     submit,
-    async addDraft(round, selection, { name, settles } = {}) {
+    async addDraft(round, selection, { name, namePrefix = 'Draft', settles } = {}) {
       const drafts = lineups.drafts(round);
-      const numbers = drafts.map((draft) => Number(/^Draft (\d{1,3})$/.exec(draft.name)?.[1] ?? 0));
       const draft = {
         ...selectionOf(selection),
         id: newId(),
         roundId: round.id,
         kind: 'draft',
-        name:
-          name && name.length <= MAX_NAME_LENGTH
-            ? name
-            : `Draft ${Math.max(drafts.length, ...numbers) + 1}`,
+        name: name && name.length <= MAX_NAME_LENGTH ? name : createDraftName(namePrefix, drafts),
         state: 'saved',
         sortOrder: (drafts.at(-1)?.sortOrder ?? 0) + 1,
       } as const;

@@ -81,8 +81,10 @@ export function Field({
 export function SearchField({
   value,
   onChange,
+  autoFocus,
 }: {
   value: string;
+  autoFocus?: boolean;
   onChange: (text: string) => void;
 }): ReactElement {
   const theme = useTheme();
@@ -91,6 +93,7 @@ export function SearchField({
       label="Search"
       placeholder="Search by name or club"
       inputMode="search"
+      autoFocus={autoFocus}
       autoCapitalize="none"
       maxLength={60}
       value={value}

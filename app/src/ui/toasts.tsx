@@ -4,11 +4,11 @@ import { Button, type Action } from './button';
 import { CircleAlert, CircleCheck } from './icons';
 import { Row } from './layout';
 import { Text } from './text';
-import { radius, space, themedStyles, useTheme } from './theme';
+import { radius, space, TARGET, themedStyles, useTheme } from './theme';
 
 const useStyles = themedStyles((theme) => ({
   toast: {
-    marginHorizontal: space.lg,
+    marginRight: space.lg,
     paddingLeft: space.md,
     minHeight: 48,
     borderRadius: radius.md,
@@ -56,4 +56,9 @@ export function tellFailure({ message }: { message: string }): void {
   toast.custom(<Toast message={message} failed />, { duration: 6000 });
 }
 
-export const ToastHost = (): ReactElement => <Toaster visibleToasts={1} />;
+/** Toasts cover the header, except for its Back button. */
+const POSITIONER_STYLE = { left: TARGET + space.xs, right: 0, width: 'auto' } as const;
+
+export const ToastHost = (): ReactElement => (
+  <Toaster visibleToasts={1} positionerStyle={POSITIONER_STYLE} />
+);

@@ -103,6 +103,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
           offered={['injury', 'maxPrice', 'teamId']}
           search={search}
           onSearch={setSearch}
+          autoFocus={recording && empty > 0}
           onPick={pick}
           getNote={getNote}
           getWarning={getShortfall}

@@ -4,7 +4,7 @@ import type { Market } from '@fba/core/rules/almanac';
 import { counted } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import { tradesBetween } from '@fba/core/rules/trades';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSeason } from '../../data/season';
 import { shortNameOf } from '../../parts/words';
@@ -85,11 +85,16 @@ export function Alternatives({
 }: AlternativesProps): ReactElement | null {
   const styles = useStyles();
   const season = useSeason();
-  const gains = results.map(
-    ({ resultLineup }) => planGameDays(season.rules, market, projections, resultLineup).gain,
+  const { rules } = season;
+  const gains = useMemo(
+    () =>
+      results.map(
+        ({ resultLineup }) => planGameDays(rules, market, projections, resultLineup).gain,
+      ),
+    [rules, market, projections, results],
   );
   const [best] = results;
-  if (!best || results.length < 2) return null;
+  if (!best) return null;
   const withMoves = results.map(
     ({ expectedPoints }, index) => expectedPoints + (gains[index] ?? 0),
   );

@@ -3,7 +3,7 @@ import type { Objective, OptimizerRequest } from '@fba/core/api/optimizer';
 import { selectionOn } from '@fba/core/rules/board';
 import { optimizerLimits } from '@fba/core/rules/plans';
 import { tradesAllowed } from '@fba/core/rules/trades';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { isFinal, Unreachable } from '../../data/client';
 import { useProjections } from '../../data/forecasts';
 import { useOnline, useRuntime, useTier } from '../../data/runtime-context';
@@ -16,6 +16,7 @@ import { useSaving } from '../../parts/saving';
 import { Screen } from '../../parts/screen';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
+import { Deferred } from '../../ui/deferred';
 import { Sparkles, WifiOff } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
 import { Empty, Notice, Skeleton } from '../../ui/states';
@@ -76,17 +77,21 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
     base: { playerIds, coachId },
   });
   const [chosen, setChosen] = useState(0);
-  const change = (changes: Partial<OptimizerRequest>): void => {
-    setRequest({ ...request, ...changes });
+  const updateRequest = (changes: Partial<OptimizerRequest>): void => {
+    setRequest((previous) => ({ ...previous, ...changes }));
     setChosen(0);
   };
 
   const { run, extras } = useOptimizerRun(request);
   const stale = run.isPlaceholderData;
-  const alternatives = (!extras.isPlaceholderData && extras.data?.alternatives) || [];
-  const results = run.data && !run.error ? [run.data, ...alternatives] : [];
+  const bestResult = run.error ? undefined : run.data;
+  const alternatives = extras.isPlaceholderData ? undefined : extras.data?.alternatives;
+  const results = useMemo(
+    () => (bestResult ? [bestResult, ...(alternatives ?? [])] : []),
+    [bestResult, alternatives],
+  );
   const result = results[chosen] ?? results[0];
-  const apply = (selection: Selection): void => {
+  const applySelection = (selection: Selection): void => {
     count('optimizer-applied');
     openInCreator(round, selection, plan.draft?.id);
   };
@@ -102,14 +107,16 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
               grow
               label="Save as draft"
               disabled={stale}
-              onPress={() => addDraft(round, result.resultLineup)}
+              onPress={() =>
+                addDraft(round, result.resultLineup, { namePrefix: OBJECTIVES[request.objective] })
+              }
             />
             <Button
               grow
               kind="primary"
               label="Apply to Creator"
               disabled={stale}
-              onPress={() => apply(result.resultLineup)}
+              onPress={() => applySelection(result.resultLineup)}
             />
           </Row>
         )
@@ -119,42 +126,44 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
         label="Objective"
         options={OBJECTIVES}
         value={request.objective}
-        onChange={(objective) => change({ objective })}
+        onChange={(objective) => updateRequest({ objective })}
       />
       <Controls
         market={market}
         base={{ playerIds, coachId }}
         limits={limits}
         request={request}
-        onChange={change}
+        onChange={updateRequest}
       />
       {run.error && <Failure error={run.error} retry={run.refetch} />}
       {run.isPending && <Skeleton rows={4} />}
       {result && (
         <Column gap="sm" aria-busy={stale} style={stale && { opacity: 0.5 }}>
           <Result result={result} objective={request.objective} market={market} />
-          <TradeLadder
-            steps={extras.data?.byTrades ?? []}
-            chosen={result.maxChanges}
-            onChoose={(maxChanges) => change({ maxChanges })}
-          />
-          {projections && (
-            <GameDayPlan
-              market={market}
-              projections={projections}
-              selection={result.resultLineup}
-              onArrange={apply}
+          <Deferred>
+            <TradeLadder
+              steps={extras.data?.byTrades ?? []}
+              chosen={result.maxChanges}
+              onChoose={(maxChanges) => updateRequest({ maxChanges })}
             />
-          )}
-          {projections && (
-            <Alternatives
-              market={market}
-              projections={projections}
-              results={results}
-              chosen={chosen}
-              onChoose={setChosen}
-            />
-          )}
+            {projections && (
+              <GameDayPlan
+                market={market}
+                projections={projections}
+                selection={result.resultLineup}
+                onArrange={applySelection}
+              />
+            )}
+            {projections && results.length > 1 && (
+              <Alternatives
+                market={market}
+                projections={projections}
+                results={results}
+                chosen={chosen}
+                onChoose={setChosen}
+              />
+            )}
+          </Deferred>
         </Column>
       )}
       {tier === 'pro' && (

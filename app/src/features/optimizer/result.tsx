@@ -47,6 +47,7 @@ export function Result({
         <Row spread wrap>
           <Text kind="hero" numeric tone={toneOf(gainOf(result))}>
             {signed(gainOf(result))}
+            <Text kind="note"> pts</Text>
           </Text>
           <Row gap="lg">
             <Stat label="Expected" value={figure(result.expectedPoints)} />

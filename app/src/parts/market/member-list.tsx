@@ -43,6 +43,7 @@ interface Props {
   getNote?: (member: Member) => string;
   getWarning?: (id: string) => string | undefined;
   chips?: ReactNode;
+  autoFocus?: boolean;
 }
 
 /** Rows hold no state, so index keys are safe, and a new query updates rows without reordering. */
@@ -59,6 +60,7 @@ export function MemberList({
   getNote,
   getWarning,
   chips,
+  autoFocus,
 }: Props): ReactElement {
   const season = useSeason();
   const navigator = useNavigator();
@@ -107,7 +109,7 @@ export function MemberList({
 
   return (
     <>
-      <SearchField value={search} onChange={onSearch} />
+      <SearchField value={search} onChange={onSearch} autoFocus={autoFocus} />
       <Row wrap style={styles.chips}>
         <Chip
           icon={ArrowUpDown}

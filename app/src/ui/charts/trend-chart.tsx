@@ -77,7 +77,7 @@ export function TrendChart({ label, points, tone = 'accent' }: Props): ReactElem
                 yGutter={GUTTER}
                 shape={curveMonotoneX}
               >
-                <LineChart.Path color={color} width={2} pathProps={{ isTransitionEnabled: false }}>
+                <LineChart.Path color={color} width={2}>
                   <LineChart.Gradient />
                 </LineChart.Path>
                 <LineChart.CursorCrosshair color={color} minDurationMs={80} />
