@@ -15,6 +15,8 @@ const SOLVER_OPTIONS = {
   output_flag: false,
   mip_rel_gap: 0,
   mip_abs_gap: 0,
+  // With restarts, HiGHS 1.15 can cut off the optimum and report a worse solution as optimal.
+  mip_allow_restart: false,
   // On programs this small, the primal heuristics cost HiGHS more time than they save.
   mip_heuristic_run_feasibility_jump: false,
   mip_heuristic_run_rens: false,
