@@ -7,6 +7,7 @@ import type { Candidate } from './problem';
 import type { Relaxation } from './relaxation';
 import type { Score } from './scoring';
 import { TranspositionTable } from './transposition-table';
+import { TUNING } from './tuning';
 import type { WeightPattern } from './weight-patterns';
 
 /** The subproblem with one weight pattern and one capacity set. */
@@ -18,9 +19,6 @@ export interface Branch {
   /** The search of this branch aborts after this many nodes. */
   maxNodeCount: number;
 }
-
-/** Affects speed only: in a smaller search the table costs more than it saves. */
-const MIN_NODES_FOR_TABLE = 500;
 
 /** Depth-first branch and bound over the lineups of one branch that score at least `threshold`. */
 export class BranchSearch {
@@ -122,7 +120,7 @@ export class BranchSearch {
   }
 
   private getMaxChildIndex(depth: number, { assignment }: GraphNode, score: Score): number {
-    if (this.nodeCount < MIN_NODES_FOR_TABLE) return Infinity;
+    if (this.nodeCount < TUNING.minNodesForTable) return Infinity;
     return this.table.addPrefix(depth, assignment, this.remainingCapacities, score);
   }
 

@@ -5,6 +5,7 @@ import { loadOracle } from './test/highs';
 import { BENCH_RULES, DISTRIBUTIONS, generateMarket, generateRules } from './test/markets';
 import { findMismatch, listViolations } from './test/reference';
 import { generateTestCase, OBJECTIVES, solveTestCase } from './test/test-cases';
+import { TUNING } from './tuning';
 
 describe('against HiGHS', () => {
   let oracle;
@@ -60,13 +61,32 @@ describe.each(DISTRIBUTIONS)('against brute force on small %s markets', (distrib
     expect(feasibleCount).toBeLessThan(samples.length);
   });
 
-  test.each([1, 4])('the best %d match, tie-breaks included', (resultCount) => {
-    for (const { testCase, expectedKeys } of samples) {
-      const keys = solveTestCase(testCase, resultCount).map((lineup) =>
-        getRankingKey(testCase, lineup),
-      );
-      expect(keys).toEqual(expectedKeys.slice(0, resultCount));
-    }
+  // Small problems never reach the default node counts, so the other rows force those code paths.
+  describe.each([
+    ['the default tuning', {}],
+    [
+      'per-branch multipliers and the transposition table',
+      { maxNodesWithSharedMultipliers: 0, minNodesForTable: 0 },
+    ],
+    [
+      'zero multipliers and a single pass',
+      { maxMultiplierIterations: 0, initialGap: 2, minNodesForTable: 0 },
+    ],
+  ])('with %s', (_, overrides) => {
+    beforeAll(() => {
+      for (const [key, value] of Object.entries(overrides))
+        jest.replaceProperty(TUNING, key, value);
+    });
+    afterAll(() => jest.restoreAllMocks());
+
+    test.each([1, 4])('the best %d match, tie-breaks included', (resultCount) => {
+      for (const { testCase, expectedKeys } of samples) {
+        const keys = solveTestCase(testCase, resultCount).map((lineup) =>
+          getRankingKey(testCase, lineup),
+        );
+        expect(keys).toEqual(expectedKeys.slice(0, resultCount));
+      }
+    });
   });
 
   test('every alternative is valid', () => {

@@ -2,11 +2,11 @@ import { maxBy } from 'es-toolkit';
 import { MasterProblem } from './master-problem';
 import { evaluateTerm, type Model } from './model';
 import type { Relaxation } from './relaxation';
+import { TUNING } from './tuning';
 
-// These affect speed only. The first two are relative to the magnitude of the scores.
+// Both are relative to the magnitude of the scores.
 const ARTIFICIAL_SCORE = -1e4;
 const CONVERGENCE_TOLERANCE = 1e-13;
-const MAX_ITERATIONS = 400;
 
 /**
  * Minimizes the model's largest bound over the Lagrange multipliers, by column generation: the
@@ -22,7 +22,7 @@ export function optimizeMultipliers(
   const infeasibleBound = -2 * maxMagnitude;
   let pattern = patterns[0]!;
   let multipliers = master.getMultipliers();
-  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
+  for (let iteration = 0; iteration < TUNING.maxMultiplierIterations; iteration++) {
     relaxation.setMultipliers(multipliers);
     const capacitySet = maxBy(capacitySets, (set) => relaxation.getCapacityBound(set))!;
     const capacityBound = relaxation.getCapacityBound(capacitySet);

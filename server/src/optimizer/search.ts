@@ -6,11 +6,7 @@ import { optimizeMultipliers } from './multipliers';
 import { Relaxation } from './relaxation';
 import type { Scoring } from './scoring';
 import type { SearchSpace } from './search-space';
-
-// These affect speed only. The first is relative to the model's `maxMagnitude`.
-const INITIAL_GAP = 5e-4;
-const GAP_GROWTH = 2;
-const MAX_NODES_WITH_SHARED_MULTIPLIERS = 300;
+import { TUNING } from './tuning';
 
 /** One branch per capacity set and pattern of `model`, all with the same multipliers. */
 function createBranches(relaxation: Relaxation, model: Model, maxNodeCount: number): Branch[] {
@@ -35,12 +31,12 @@ function createBranches(relaxation: Relaxation, model: Model, maxNodeCount: numb
 function searchModel(model: Model): ScoredSquad[] {
   const relaxation = new Relaxation(model);
   const incumbents = new Incumbents(model);
-  const branches = createBranches(relaxation, model, MAX_NODES_WITH_SHARED_MULTIPLIERS);
-  const initialGap = Math.max(INITIAL_GAP * model.maxMagnitude, model.resolution);
+  const branches = createBranches(relaxation, model, TUNING.maxNodesWithSharedMultipliers);
+  const initialGap = Math.max(TUNING.initialGap * model.maxMagnitude, model.resolution);
   let threshold = Infinity;
   while (threshold > incumbents.cutoff) {
     const maxBound = branches.sort((a, b) => b.upperBound - a.upperBound)[0]!.upperBound;
-    threshold = maxBound - Math.max(initialGap, GAP_GROWTH * (maxBound - threshold));
+    threshold = maxBound - Math.max(initialGap, TUNING.gapGrowthFactor * (maxBound - threshold));
     for (const [index, branch] of branches.entries()) {
       if (branch.upperBound < Math.max(threshold, incumbents.cutoff)) break;
       if (new BranchSearch(branch, threshold, incumbents).enumerateLineups(relaxation)) continue;
