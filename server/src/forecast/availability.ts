@@ -5,6 +5,8 @@ import type { RosterEntry } from './rosters';
 
 const DOUBTFUL_PLAY_PROBABILITY = 0.42;
 const TYPICAL_RIVAL_COUNT = 10;
+const TYPICAL_OPEN_MINUTES = 8;
+const TYPICAL_USED_PLAYER_COUNT = 10.8;
 const TYPICAL_REST_DAYS = 5;
 const MAX_REST_DAYS = 10;
 
@@ -13,6 +15,10 @@ export interface AvailabilityInput {
   injuryStatus: RosterEntry['injuryStatus'];
   /** The sum of `estimatePresence` over his team-mates. */
   rivalCount: number;
+  /** His position's minutes that team-mates' roles leave; null before the club's first game. */
+  openMinutes: number | null;
+  /** The number of players that his club has used in a recent game, on average. */
+  usedPlayerCount: number;
   /** The days since the previous round's deadline. */
   restDays: number;
   /** The fantasy points by which his price rates him above his form; it fades as he plays. */
@@ -31,6 +37,10 @@ const FEATURES = {
     form.omittedCount > 0 ? Math.min(restDays, MAX_REST_DAYS) - TYPICAL_REST_DAYS : 0,
   justCleared: ({ form }) => Number(form.lastAbsence === 'injured'),
   rivals: ({ rivalCount }) => clamp(rivalCount - TYPICAL_RIVAL_COUNT, -3, 3),
+  openMinutes: ({ openMinutes }) =>
+    openMinutes === null ? 0 : clamp(openMinutes, -10, 40) - TYPICAL_OPEN_MINUTES,
+  usedPlayers: ({ usedPlayerCount }) =>
+    clamp(usedPlayerCount - TYPICAL_USED_PLAYER_COUNT, -1.5, 1.5),
   priceGap: ({ priceGap }) => priceGap,
 } satisfies Record<string, Term<AvailabilityInput>['getValue']>;
 
@@ -47,20 +57,24 @@ const PRIORS_WITHOUT_LIST: Priors = {
   recoveryDays: [0.15, 0.03],
   justCleared: [0, 0.5],
   rivals: [-0.3, 0.1],
+  openMinutes: [0.015, 0.01],
+  usedPlayers: [0.3, 0.15],
   priceGap: [0, 0.1],
 };
 
 const PRIORS_WITH_LIST: Priors = {
-  intercept: [-2.4, 0.3],
-  minutes: [0.107, 0.02],
+  intercept: [-2, 0.3],
+  minutes: [0.09, 0.02],
   lastMinutes: [0.2, 0.08],
   playedLastGame: [0.21, 0.08],
-  playShare: [2.4, 0.4],
+  playShare: [2.1, 0.4],
   omittedGames: [-0.45, 0.2],
   omittedRegular: [-0.06, 0.02],
   recoveryDays: [0.1, 0.03],
   justCleared: [0, 0.5],
   rivals: [-0.5, 0.1],
+  openMinutes: [0.03, 0.01],
+  usedPlayers: [0.45, 0.15],
   priceGap: [0, 0.1],
 };
 

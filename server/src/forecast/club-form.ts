@@ -10,6 +10,9 @@ export interface SideTotals {
   /** `surplus` is the fantasy points above what their own rates and the venue gave. */
   byPosition: Record<Position, { minutes: number; points: number; surplus: number }>;
   minutes: number;
+  playerCount: number;
+  /** The rebounds that their own rates gave for their minutes. */
+  expectedRebounds: number;
   /** Null where a stat line lacks shots or turnovers. */
   possessions: number | null;
 }
@@ -22,21 +25,30 @@ export class ClubForm {
   readonly pace = new RunningAverage(0, 0);
   /** The club's minutes a game at each position. The weight is 0 before the season's first game. */
   positionMinutes = mapPositions(() => new RunningAverage(0, 0));
+  /** Its players' mean rebound rate, weighted by their minutes in its recent games. */
+  reboundRate = new RunningAverage(0, 0);
+  readonly usedPlayerCount = new RunningAverage(0, 0);
   /** Its last game's margin less what the two clubs' strengths gave. */
   lastMarginResidual = 0;
   private readonly allowed = new RunningAverage(0, 0);
   private readonly extraAllowed = mapPositions(() => new RunningAverage(0, 0));
 
   startSeason(): void {
-    const { strength, defense, pace } = SETTINGS;
+    const { strength, defense, pace, usedPlayerCount } = SETTINGS;
     this.lastMarginResidual = 0;
     this.strength.blendValue(0, strength.priorWeight, strength.seasonCarryOver);
     this.pace.blendValue(0, pace.priorWeight, pace.seasonCarryOver);
+    this.usedPlayerCount.blendValue(
+      usedPlayerCount.priorMean,
+      usedPlayerCount.priorWeight,
+      usedPlayerCount.seasonCarryOver,
+    );
     this.allowed.blendValue(0, defense.priorWeight, defense.seasonCarryOver);
     for (const average of Object.values(this.extraAllowed)) {
       average.blendValue(0, defense.positionPriorWeight, defense.seasonCarryOver);
     }
     this.positionMinutes = mapPositions(() => new RunningAverage(0, 0));
+    this.reboundRate = new RunningAverage(0, 0);
   }
 
   /** The fantasy points a minute that opponents at `position` score above their own rates. */
@@ -50,7 +62,10 @@ export class ClubForm {
     this.strength.addGame(neutralMargin + opponentStrength, SETTINGS.strength.halfLife);
   }
 
-  recordOwnTotals({ byPosition }: SideTotals, isOvertime: boolean): void {
+  recordOwnTotals(totals: SideTotals, isOvertime: boolean): void {
+    const { byPosition, playerCount, expectedRebounds } = totals;
+    this.usedPlayerCount.addGame(playerCount, SETTINGS.usedPlayerCount.halfLife);
+    this.reboundRate.addGame(expectedRebounds / totals.minutes, SETTINGS.reboundRate.clubHalfLife);
     for (const position of POSITIONS) {
       const minutes = toRegulationMinutes(byPosition[position].minutes, isOvertime);
       this.positionMinutes[position].addGame(minutes, SETTINGS.positionMinutesHalfLife);

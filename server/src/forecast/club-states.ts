@@ -10,7 +10,7 @@ import type { MarginInput, Matchup, Venue } from './equations';
 import type { Model } from './model';
 import { getPosition, mapPositions, POSITIONS } from './positions';
 import type { RosterEntry } from './rosters';
-import type { RotationPlayer } from './rotation';
+import { NO_FREE_MINUTES, type RotationPlayer } from './rotation';
 
 /** A player at a round's deadline. */
 export interface PlayerState extends AvailabilityInput, RotationPlayer {
@@ -67,6 +67,7 @@ function createPlayerState(
   if (form.seasonId !== rules.id || form.teamId !== teamId) {
     form.startSpell(rules.id, teamId, getPosition(member), pricePoints);
   }
+  const clubForm = model.getClubForm(teamId);
   const gap = pricePoints === null ? 0 : pricePoints - form.usualMinutes * form.rate.mean;
   const fade = PRICE_FADE_GAMES / (PRICE_FADE_GAMES + form.gameCount);
   return {
@@ -75,22 +76,38 @@ function createPlayerState(
     form,
     injuryStatus,
     position: getPosition(member),
-    usualMinutes: form.usualMinutes,
+    roleMinutes: model.predictMinutes({
+      form,
+      freeMinutes: NO_FREE_MINUTES,
+      expectedMargin: 0,
+      lastMarginResidual: clubForm.lastMarginResidual,
+    }),
+    reboundRate: form.reboundRate.mean,
     priceGap: fade * clamp(gap, -MAX_PRICE_GAP, MAX_PRICE_GAP),
     restDays,
+    usedPlayerCount: clubForm.usedPlayerCount.mean,
     rivalCount: 0,
+    openMinutes: null,
     playProbability: estimatePresence(form, injuryStatus),
   };
 }
 
 /**
  * Replaces each first estimate of `playProbability` with one that counts his rivals for the
- * squad.
+ * squad and for his position's minutes.
  */
-function refinePlayProbabilities(model: Model, teamMates: PlayerState[]): void {
+function refinePlayProbabilities(model: Model, clubForm: ClubForm, teamMates: PlayerState[]): void {
   const expectedCount = sumBy(teamMates, (player) => player.playProbability);
+  const expectedMinutes = mapPositions(() => 0);
+  for (const { position, playProbability, roleMinutes } of teamMates) {
+    expectedMinutes[position] += playProbability * roleMinutes;
+  }
   for (const player of teamMates) {
-    player.rivalCount = expectedCount - player.playProbability;
+    const { position, playProbability, roleMinutes } = player;
+    const supply = clubForm.positionMinutes[position];
+    const rivalMinutes = expectedMinutes[position] - playProbability * roleMinutes;
+    player.openMinutes = supply.weight === 0 ? null : supply.mean - rivalMinutes;
+    player.rivalCount = expectedCount - playProbability;
     player.playProbability = model.availability.predictProbability(player);
   }
 }
@@ -99,9 +116,9 @@ function refinePlayProbabilities(model: Model, teamMates: PlayerState[]): void {
 function getMeanRate(players: PlayerState[]): number | null {
   let minutes = 0;
   let points = 0;
-  for (const { playProbability, usualMinutes, form } of players) {
-    minutes += playProbability * usualMinutes;
-    points += playProbability * usualMinutes * form.rate.mean;
+  for (const { playProbability, roleMinutes, form } of players) {
+    minutes += playProbability * roleMinutes;
+    points += playProbability * roleMinutes * form.rate.mean;
   }
   return minutes > 0 ? points / minutes : null;
 }
@@ -133,7 +150,9 @@ export function createClubStates(
     .filter((entry) => entry.isActive)
     .map((entry) => createPlayerState(model, season, entry, restDays));
   const playersByClub = rowsById(allPlayers, (player) => player.entry.teamId);
-  for (const players of playersByClub.values()) refinePlayProbabilities(model, players);
+  for (const [teamId, players] of playersByClub) {
+    refinePlayProbabilities(model, model.getClubForm(teamId), players);
+  }
 
   const meanRate = getMeanRate(allPlayers) ?? model.leagueRate.mean;
   const clubs = season.teams.map(({ id, name }): ClubState => {

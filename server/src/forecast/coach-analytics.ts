@@ -48,9 +48,9 @@ function listMinutes(
 ): CoachAnalytics['minutes'] {
   const rows = players
     .filter(({ id, playProbability }) => playProbability >= 0.5 && projections.has(id))
-    .map(({ id, usualMinutes }) => ({
+    .map(({ id, form }) => ({
       playerId: id,
-      minutes: projections.get(id)?.minutes ?? roundTo(usualMinutes, 1),
+      minutes: projections.get(id)?.minutes ?? roundTo(form.usualMinutes, 1),
     }));
   return orderBy(rows, ['minutes'], ['desc']).slice(0, LISTED_PLAYER_COUNT);
 }

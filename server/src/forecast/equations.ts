@@ -47,13 +47,13 @@ const getFringeRole = ({ playShare, usualMinutes }: PlayerForm): number =>
 export const createMinutesRegression = (): Regression<MinutesInput> =>
   new Regression<MinutesInput>(
     {
-      intercept: { prior: [1.7, 0.5], drift: 0.05, getValue: () => 1 },
-      minutes: { prior: [0.53, 0.04], getValue: ({ form }) => form.minutes.mean },
-      recentMinutes: { prior: [0.34, 0.04], getValue: ({ form }) => form.recentMinutes.mean },
-      lastMinutes: { prior: [0.055, 0.02], getValue: ({ form }) => form.lastMinutes },
-      lastStart: { prior: [0.63, 0.2], getValue: ({ form }) => form.lastStart },
+      intercept: { prior: [2.7, 0.5], drift: 0.05, getValue: () => 1 },
+      minutes: { prior: [0.55, 0.04], getValue: ({ form }) => form.minutes.mean },
+      recentMinutes: { prior: [0.33, 0.04], getValue: ({ form }) => form.recentMinutes.mean },
+      lastMinutes: { prior: [0.025, 0.02], getValue: ({ form }) => form.lastMinutes },
+      lastStart: { prior: [0.55, 0.2], getValue: ({ form }) => form.lastStart },
       fringeRole: { prior: [-0.12, 0.04], getValue: ({ form }) => getFringeRole(form) },
-      recentSurplus: { prior: [0.09, 0.04], getValue: ({ form }) => form.recentSurplus.mean },
+      recentSurplus: { prior: [0.1, 0.04], getValue: ({ form }) => form.recentSurplus.mean },
       recentUsage: { prior: [2.6, 0.9], getValue: ({ form }) => form.recentUsage.mean },
       // A coach keeps the changes that worked in the last game, and undoes those that failed.
       repeatedChange: {
@@ -61,12 +61,13 @@ export const createMinutesRegression = (): Regression<MinutesInput> =>
         getValue: ({ form, lastMarginResidual }) =>
           form.missedCount === 0 ? lastMarginResidual * (form.lastMinutes - form.minutes.mean) : 0,
       },
-      layoff: { prior: [-0.21, 0.05], getValue: ({ form }) => getLayoff(form) },
-      freeInClub: { prior: [0.73, 0.07], getValue: ({ freeMinutes }) => freeMinutes.inClub },
+      layoff: { prior: [-0.23, 0.05], getValue: ({ form }) => getLayoff(form) },
+      freeInClub: { prior: [0.68, 0.07], getValue: ({ freeMinutes }) => freeMinutes.inClub },
       freeAtPosition: {
-        prior: [0.19, 0.04],
+        prior: [0.16, 0.04],
         getValue: ({ freeMinutes }) => freeMinutes.atPosition,
       },
+      freeBySize: { prior: [1, 0.25], getValue: ({ freeMinutes }) => freeMinutes.bySize },
       blowout: {
         prior: [-0.014, 0.004],
         getValue: ({ form, expectedMargin }) =>
@@ -99,8 +100,8 @@ export interface PointsInput {
 export const createPointsRegression = (): Regression<PointsInput> =>
   new Regression<PointsInput>(
     {
-      minutes: { prior: [0.175, 0.02], drift: 0.002, getValue: ({ minutes }) => minutes },
-      shortStint: { prior: [-0.58, 0.08], getValue: ({ minutes }) => Math.sqrt(minutes) },
+      minutes: { prior: [0.155, 0.02], drift: 0.002, getValue: ({ minutes }) => minutes },
+      shortStint: { prior: [-0.5, 0.08], getValue: ({ minutes }) => Math.sqrt(minutes) },
       rate: { prior: [0.95, 0.05], getValue: ({ minutes, form }) => minutes * form.rate.mean },
       leagueRateGap: {
         prior: [0.6, 0.2],

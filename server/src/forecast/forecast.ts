@@ -48,13 +48,15 @@ function forecastRound(context: RoundContext, rosters: Rosters): RoundForecast {
 
 /**
  * Trains `model` on a season's games in tip-off order, whichever round they belong to. It calls
- * `onDeadline` for each round before any game that tipped off at or after that round's deadline.
+ * `onDeadline` for each round before any game that tipped off at or after that round's deadline,
+ * and stops as soon as `isDone` returns true.
  */
 function trainOnSeason(
   model: Model,
   season: SeasonData,
   rosters: Rosters,
   onDeadline?: (round: RoundRow, clubs: Map<string, ClubState>) => void,
+  isDone?: () => boolean,
 ): void {
   const games = listPlayedGames(season);
   const rounds = orderBy(season.rounds, ['deadline'], ['asc']);
@@ -66,6 +68,7 @@ function trainOnSeason(
     const restDays = (round.deadline.getTime() - previousDeadline) / millisecondsInDay;
     const clubs = createClubStates(model, season, rosters.listPlayers(round.number), restDays);
     onDeadline?.(round, clubs);
+    if (isDone?.()) return;
 
     const windowEnd = rounds[roundIndex + 1]?.deadline.getTime() ?? Infinity;
     const inWindow = games.filter(({ tipOff }) => windowStart <= tipOff && tipOff < windowEnd);
@@ -88,9 +91,10 @@ export function forecastRounds(
     trainOnSeason(model, earlier, createRosters(earlier));
   const rosters = createRosters(season);
   const log = createSeasonLog(season);
-  trainOnSeason(model, season, rosters, (round, clubs) => {
+  const addForecast = (round: RoundRow, clubs: Map<string, ClubState>): void => {
     if (!roundNumbers.includes(round.number)) return;
     forecasts.set(round.number, forecastRound({ model, season, round, clubs, log }, rosters));
-  });
+  };
+  trainOnSeason(model, season, rosters, addForecast, () => forecasts.size === roundNumbers.length);
   return forecasts;
 }

@@ -23,6 +23,9 @@ const MIN_MINUTES = 2;
 const MAX_MINUTES = 38;
 const MIN_VARIANCE = 4;
 
+const clampMinutes = (minutes: number): number => clamp(minutes, MIN_MINUTES, MAX_MINUTES);
+const clampPoints = (points: number): number => Math.max(points, 0);
+
 /** All that has been learned from the games so far. */
 export class Model {
   readonly availability = new AvailabilityModel();
@@ -68,11 +71,21 @@ export class Model {
   }
 
   predictMinutes(input: MinutesInput): number {
-    return clamp(this.minutes.predictMean(input), MIN_MINUTES, MAX_MINUTES);
+    return clampMinutes(this.minutes.predictMean(input));
+  }
+
+  /** Trains on `minutes` and returns `predictMinutes(input)`, evaluating the terms once. */
+  observeMinutes(input: MinutesInput, minutes: number): number {
+    return clampMinutes(this.minutes.addObservation(input, minutes));
   }
 
   predictPoints(input: PointsInput): number {
-    return Math.max(this.points.predictMean(input), 0);
+    return clampPoints(this.points.predictMean(input));
+  }
+
+  /** Trains on `points` and returns `predictPoints(input)`, evaluating the terms once. */
+  observePoints(input: PointsInput, points: number): number {
+    return clampPoints(this.points.addObservation(input, points));
   }
 
   predictStdDev(input: VarianceInput): number {

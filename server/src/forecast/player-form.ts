@@ -49,6 +49,8 @@ export class PlayerForm {
   readonly recentSurplus = new RunningAverage(0, 3);
   /** Possessions used a minute, less `LEAGUE_USAGE`. */
   readonly recentUsage = new RunningAverage(0, SETTINGS.rate.priorWeight);
+  /** Rebounds a minute. */
+  readonly reboundRate = new RunningAverage(0, 0);
 
   /** The share that he played of the games for which he was not on the injury list. */
   readonly playShare = new RunningAverage(0, 0);
@@ -72,7 +74,7 @@ export class PlayerForm {
     position: Position,
     pricePoints: number | null,
   ): void {
-    const { minutes, rate, playShare } = SETTINGS;
+    const { minutes, rate, reboundRate, playShare } = SETTINGS;
     const carryOver = this.teamId === teamId ? 'seasonCarryOver' : 'transferCarryOver';
     this.rate.blendValue(rate.newcomerMean[position], rate.priorWeight, rate[carryOver]);
     if (pricePoints === null) {
@@ -81,6 +83,9 @@ export class PlayerForm {
       const priceMinutes = estimateMinutes(pricePoints);
       this.minutes.blendValue(priceMinutes, minutes.priceWeight, minutes[carryOver]);
       this.rate.blendValue(pricePoints / priceMinutes, rate.priceWeight);
+    }
+    if (this.reboundRate.weight === 0) {
+      this.reboundRate.blendValue(reboundRate.newcomerMean[position], reboundRate.priorWeight);
     }
     this.playShare.blendValue(playShare.priorMean, playShare.priorWeight, playShare.carryOver);
     this.recentMinutes = new RunningAverage(this.minutes.mean, this.hasHistory ? 1 : 0);
@@ -105,6 +110,7 @@ export class PlayerForm {
     this.missedCount += 1;
     this.lastAbsence = cause;
     this.hasHistory = true;
+    this.recentMinutes.skipGame(SETTINGS.minutes.recentHalfLife);
     if (cause === 'omitted') this.omittedCount += 1;
     if (cause !== 'injured') this.playShare.addGame(0, SETTINGS.playShare.halfLife);
   }
@@ -138,6 +144,9 @@ export class PlayerForm {
     const possessions = countPossessions(line);
     if (possessions !== null) {
       this.recentUsage.addGame(possessions / minutes - LEAGUE_USAGE, recentHalfLife, minutes);
+    }
+    if (line.rebounds !== null) {
+      this.reboundRate.addGame(line.rebounds / minutes, SETTINGS.reboundRate.halfLife, minutes);
     }
   }
 }

@@ -49,14 +49,30 @@ interface PlayerForecast extends MinutesForecast {
   points: PointsForecast;
 }
 
-const isNotableAbsentee = ({ injuryStatus, form, usualMinutes }: PlayerState): boolean =>
+const isNotableAbsentee = ({ injuryStatus, form }: PlayerState): boolean =>
   (injuryStatus === 'out' || injuryStatus === 'doubtful') &&
   form.missedCount < NOTABLE_ABSENCE.missedCount &&
-  usualMinutes >= NOTABLE_ABSENCE.usualMinutes;
+  form.usualMinutes >= NOTABLE_ABSENCE.usualMinutes;
+
+/** The club's rotation as expected, and as it would be with its notable absentees fit. */
+interface Rotations {
+  expected: Rotation<PlayerState>;
+  fullSquad: Rotation<PlayerState>;
+}
+
+const createRotations = (model: Model, { form, players }: ClubState): Rotations => ({
+  expected: new Rotation(form, players, (player) => player.playProbability),
+  fullSquad: new Rotation(form, players, (player) =>
+    isNotableAbsentee(player)
+      ? model.availability.predictProbability({ ...player, injuryStatus: 'fit' })
+      : player.playProbability,
+  ),
+});
 
 function forecastMinutes(
   model: Model,
   club: ClubState,
+  rotations: Rotations,
   player: PlayerState,
   expectedMargin: number,
 ): MinutesForecast {
@@ -64,26 +80,17 @@ function forecastMinutes(
   const { lastMarginResidual } = club;
   const absentees = orderBy(
     club.players.filter((teamMate) => teamMate !== player && isNotableAbsentee(teamMate)),
-    [(absentee) => absentee.position === position, 'usualMinutes'],
+    [(absentee) => absentee.position === position, (absentee) => absentee.form.usualMinutes],
     ['desc', 'desc'],
   );
-  const predictMinutes = (getPresence: (teamMate: PlayerState) => number): number => {
-    const freeMinutes = new Rotation(club.form, club.players, getPresence).getFreeMinutes(player);
-    return model.predictMinutes({
-      form,
-      expectedMargin,
-      lastMarginResidual,
-      freeMinutes,
-    });
+  const predictMinutes = (rotation: Rotation<PlayerState>): number => {
+    const freeMinutes = rotation.getFreeMinutes(player);
+    return model.predictMinutes({ form, expectedMargin, lastMarginResidual, freeMinutes });
   };
   return {
     absentees,
-    minutes: predictMinutes((teamMate) => teamMate.playProbability),
-    fullSquadMinutes: predictMinutes((teamMate) =>
-      absentees.includes(teamMate)
-        ? model.availability.predictProbability({ ...teamMate, injuryStatus: 'fit' })
-        : teamMate.playProbability,
-    ),
+    minutes: predictMinutes(rotations.expected),
+    fullSquadMinutes: predictMinutes(rotations.fullSquad),
   };
 }
 
@@ -216,8 +223,9 @@ export function forecastClubPlayers(
   const opponent = fixture.opponent ?? AVERAGE_CLUB;
   const expectedMargin = model.margin.predictMean(getMarginInput(club, opponent, fixture.venue));
   const matchups = getMatchups(club, opponent, fixture.venue);
+  const rotations = createRotations(model, club);
   const forecasts = players.map((player): PlayerForecast => {
-    const minutes = forecastMinutes(model, club, player, expectedMargin);
+    const minutes = forecastMinutes(model, club, rotations, player, expectedMargin);
     return {
       ...minutes,
       player,

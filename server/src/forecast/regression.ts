@@ -69,8 +69,8 @@ export class Regression<Input> {
     return this.family.getMean(linearPredictor);
   }
 
-  /** Predictions change only at `updateCoefficients`. */
-  addObservation(input: Input, target: number): void {
+  /** Returns the prediction for `input`. Predictions change only at `updateCoefficients`. */
+  addObservation(input: Input, target: number): number {
     const { values, gradient, precision, family } = this;
     const mean = this.predictMean(input);
     const curvature = family.getCurvature(mean, target) / family.dispersion;
@@ -84,17 +84,22 @@ export class Regression<Input> {
         precisionRow[column]! += curvature * value * values[column]!;
       }
     }
+    return mean;
   }
 
   updateCoefficients(): void {
+    if (this.gradient.some((slope) => slope !== 0)) this.takeNewtonStep();
+    for (const [index, { drift }] of this.terms.entries()) {
+      if (drift) this.addVariance(index, drift ** 2);
+    }
+  }
+
+  private takeNewtonStep(): void {
     const { precision, gradient, coefficients } = this;
     const matrix = precision.map((_, column) => this.getPrecisionColumn(column));
     const step = new CholeskyDecomposition(matrix).solve(Matrix.columnVector([...gradient]));
     step.to1DArray().forEach((change, index) => (coefficients[index]! += change));
     gradient.fill(0);
-    for (const [index, { drift }] of this.terms.entries()) {
-      if (drift) this.addVariance(index, drift ** 2);
-    }
   }
 
   private getPrecisionColumn(column: number): number[] {

@@ -32,20 +32,24 @@ function getUnpricedCareers(season: SeasonData): Map<string, Career> {
   return careersOf({ ...season, statLines });
 }
 
+/** The first round with a stat line by player id, without moved games. */
+function getFirstSquadRounds({ games, statLines }: SeasonData): Map<string, number> {
+  const movedGameIds = new Set<string | null>(
+    games.filter((game) => game.status === 'moved').map((game) => game.id),
+  );
+  const firstRounds = new Map<string, number>();
+  for (const { playerId, gameId, round } of statLines) {
+    if (!firstRounds.has(playerId) && !movedGameIds.has(gameId)) firstRounds.set(playerId, round);
+  }
+  return firstRounds;
+}
+
 export function createRosters(season: SeasonData): Rosters {
   const careers = season.prices.length > 0 ? careersOf(season) : getUnpricedCareers(season);
   const prices = rowsById(season.prices, (price) => price.entityId);
   const firstPricedRound = season.prices[0]?.round ?? Infinity;
   const firstListedRound = season.injuryLists[0]?.round ?? Infinity;
-  const movedGameIds = new Set<string | null>(
-    season.games.filter((game) => game.status === 'moved').map((game) => game.id),
-  );
-  const firstSquadRounds = new Map(
-    season.statLines
-      .filter((line) => !movedGameIds.has(line.gameId))
-      .reverse()
-      .map((line) => [line.playerId, line.round]),
-  );
+  const firstSquadRounds = getFirstSquadRounds(season);
 
   function createEntry<Member extends CoachRow>(
     member: Member,

@@ -1,3 +1,5 @@
+const getGameCarryOver = (halfLife: number): number => Math.exp(-Math.LN2 / halfLife);
+
 /** A weighted mean whose earlier observations can be discounted. */
 export class RunningAverage {
   mean: number;
@@ -16,6 +18,11 @@ export class RunningAverage {
 
   /** Adds one game's `value`. A game's weight halves with every `halfLife` later games. */
   addGame(value: number, halfLife: number, weight = 1): void {
-    this.blendValue(value, weight, Math.exp(-Math.LN2 / halfLife));
+    this.blendValue(value, weight, getGameCarryOver(halfLife));
+  }
+
+  /** Ages the earlier values by one game. The mean stays, and the next value moves it more. */
+  skipGame(halfLife: number): void {
+    this.weight *= getGameCarryOver(halfLife);
   }
 }

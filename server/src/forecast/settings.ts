@@ -24,6 +24,13 @@ export const SETTINGS = {
     seasonCarryOver: 0.375,
     transferCarryOver: 0.08,
   },
+  /** Rebounds a minute, which stand in for a player's size. Weights are in minutes. */
+  reboundRate: {
+    halfLife: 25,
+    clubHalfLife: 6,
+    newcomerMean: { guard: 0.1, forward: 0.16, center: 0.24 },
+    priorWeight: 80,
+  },
   /** Weights are in games. */
   playShare: { halfLife: 2.5, priorMean: 0.75, priorWeight: 1, carryOver: 0.15 },
   /** Points of margin. Weights are in games. */
@@ -32,6 +39,8 @@ export const SETTINGS = {
   defense: { halfLife: 40, priorWeight: 4000, positionPriorWeight: 1200, seasonCarryOver: 0.4 },
   /** Weights are in games. */
   pace: { halfLife: 40, priorWeight: 3, seasonCarryOver: 0.2 },
+  /** Players used a game. Weights are in games. */
+  usedPlayerCount: { halfLife: 6, priorMean: 11, priorWeight: 3, seasonCarryOver: 0.5 },
   positionMinutesHalfLife: 5,
   /**
    * What is taken out of a past game for its venue: points of margin, and fantasy points a

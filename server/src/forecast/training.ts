@@ -59,18 +59,22 @@ function addObservations(model: Model, { club, opponent, venue, appearances }: S
     // A debut's error would be corrected twice: in the coefficients, and in the player's form.
     if (!form.hasHistory) continue;
     const minutesInput = { form, expectedMargin, lastMarginResidual, freeMinutes };
-    const minutes = model.predictMinutes(minutesInput);
+    const minutes = model.observeMinutes(minutesInput, getLineMinutes(line));
     const pointsInput = { form, priceGap, leagueRateGap, minutes, matchup: matchups[position] };
-    const points = model.predictPoints(pointsInput);
-    model.minutes.addObservation(minutesInput, getLineMinutes(line));
-    model.points.addObservation(pointsInput, line.fantasyPoints);
+    const points = model.observePoints(pointsInput, line.fantasyPoints);
     model.variance.addObservation({ form, minutes, points }, (line.fantasyPoints - points) ** 2);
   }
 }
 
 function sumSide({ venue, appearances }: Side): SideTotals {
   const byPosition = mapPositions(() => ({ minutes: 0, points: 0, surplus: 0 }));
-  const totals: SideTotals = { byPosition, minutes: 0, possessions: 0 };
+  const totals: SideTotals = {
+    byPosition,
+    minutes: 0,
+    playerCount: appearances.length,
+    expectedRebounds: 0,
+    possessions: 0,
+  };
   for (const { player, line } of appearances) {
     const minutes = getLineMinutes(line);
     const expectedRate = player.form.rate.mean + venue * SETTINGS.homeAdvantage.rate;
@@ -80,6 +84,7 @@ function sumSide({ venue, appearances }: Side): SideTotals {
     positionTotals.points += line.fantasyPoints;
     positionTotals.surplus += line.fantasyPoints - minutes * expectedRate;
     totals.minutes += minutes;
+    totals.expectedRebounds += minutes * player.reboundRate;
     totals.possessions =
       totals.possessions === null || possessions === null ? null : totals.possessions + possessions;
   }
@@ -101,8 +106,8 @@ function getAbsenceCause({ injuryStatus }: PlayerState, line: StatLine | undefin
 }
 
 /** The part of a game's minutes that is put down to absences and kept out of his long-run role. */
-const getInheritedMinutes = ({ inClub, atPosition }: FreeMinutes): number =>
-  0.32 * inClub + 0.2 * atPosition;
+const getInheritedMinutes = ({ inClub, atPosition, bySize }: FreeMinutes): number =>
+  0.28 * inClub + 0.19 * atPosition + 0.5 * bySize;
 
 function recordAppearances({ opponent, venue, appearances }: Side, isOvertime: boolean): void {
   for (const { player, line, freeMinutes } of appearances) {
