@@ -1,4 +1,4 @@
-import { counted } from '@fba/core/rules/lineup';
+import { formatCount } from '@fba/core/format-count';
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../data/lineups';
@@ -17,7 +17,7 @@ function OfflineNotice(): ReactElement {
     <Notice icon={WifiOff} action={{ label: 'Retry', onPress: refresh }}>
       Offline.
       {lastUpdated !== null && ` Last updated ${moment(lastUpdated)}.`}
-      {waiting > 0 && ` ${counted(waiting, 'change')} will sync later.`}
+      {waiting > 0 && ` ${formatCount(waiting, 'change')} will sync later.`}
     </Notice>
   );
 }
@@ -51,7 +51,7 @@ export function StatusNotices(): ReactElement {
           tone="bad"
           action={{ label: 'Review', onPress: () => navigator.navigate('Unsent') }}
         >
-          {`${counted(refused, 'change')} could not be saved.`}
+          {`${formatCount(refused, 'change')} could not be saved.`}
         </Notice>
       )}
     </>

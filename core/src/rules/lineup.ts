@@ -1,5 +1,6 @@
 import type { SeasonRules } from '../api/league';
 import type { Selection, Squad } from '../api/lineups';
+import { formatCount } from '../format-count';
 import type { Listing, Market } from './almanac';
 import { formatTenths } from './money';
 import { formationName, startersOf } from './roles';
@@ -30,15 +31,12 @@ export const costOf = (market: Market, squad: Squad): number =>
 export const creditsLeft = ({ budget, market }: Standing, squad: Squad): number =>
   budget - costOf(market, squad);
 
-export const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 function* slotRules({ rules, market }: Standing, squad: Squad): Generator<BrokenRule> {
   const slots = squad.playerIds.map((id) => market.get(id)?.slot);
   for (const position of POSITIONS) {
     const held = slots.filter((slot) => slot === position).length;
     if (held !== rules.slots[position]) {
-      const message = `A team needs ${counted(rules.slots[position], position)}; this one has ${held}.`;
+      const message = `A team needs ${formatCount(rules.slots[position], position)}; this one has ${held}.`;
       yield { code: 'slots', message };
     }
   }
@@ -71,7 +69,7 @@ function* buyingRules(
   const newcomers = new Map(bought.filter(counts).map((player) => [player.teamId, player]));
   for (const [teamId, { name }] of newcomers) {
     if (listings.filter((one) => counts(one) && one.teamId === teamId).length > rules.maxPerClub) {
-      const limit = counted(rules.maxPerClub, 'player');
+      const limit = formatCount(rules.maxPerClub, 'player');
       yield { code: 'club', message: `At most ${limit} from one club: ${name} is one too many.` };
     }
   }
@@ -136,6 +134,6 @@ export function brokenTradeLimit(standing: Standing, squad: Squad): BrokenRule |
   const used = tradesUsed(standing.previous, squad);
   const allowed = tradesAllowed(standing.rules, standing.round);
   if (used <= allowed) return undefined;
-  const message = `${counted(used, 'trade')}, and this round allows ${allowed}. It can be saved, but not locked.`;
+  const message = `${formatCount(used, 'trade')}, and this round allows ${allowed}. It can be saved, but not locked.`;
   return { code: 'trades', message };
 }

@@ -1,16 +1,10 @@
 import { basename } from 'node:path';
+import { formatCount } from '@fba/core/format-count';
 import type { Database, Tables } from '../db/connection';
 import { inTurn } from '../db/in-turn';
 import { mergeBatch, oldestFirst, type MergeOptions } from './merge/batch';
 import { readBatch, type Batch } from './read/batch';
-import {
-  counted,
-  createReport,
-  formatReport,
-  formatRounds,
-  printable,
-  type Report,
-} from './report';
+import { createReport, formatReport, formatRounds, printable, type Report } from './report';
 import { seasonChange } from './store/differences';
 import { roundsToForecast, writeForecasts } from './store/forecasts';
 import { loadSeasons, markAttempted, raiseDataVersion, writeSeason } from './store/seasons';
@@ -30,7 +24,7 @@ async function importBatch(
   report: Report,
 ): Promise<void> {
   const { now, dryRun, onProgress } = options;
-  onProgress?.(`Checking ${counted(batch.sheets.length, 'table')}`);
+  onProgress?.(`Checking ${formatCount(batch.sheets.length, 'table')}`);
   const stored = new Map((await loadSeasons(trx)).map((season) => [season.rules.id, season]));
   const merged = mergeBatch([...stored.values()], batch, options, report);
   if (!dryRun)

@@ -1,3 +1,5 @@
+import { formatCount } from '@fba/core/format-count';
+
 /** Where in the input something was found. Rows count as a spreadsheet shows them. */
 export interface Place {
   file?: string;
@@ -73,9 +75,6 @@ export function warn(report: Report, place: Place, cause: string): undefined {
 export const quote = (text: string): string =>
   `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
 
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-
 /** The first few of a list: "A, B, C and 4 more". */
 export const someOf = (items: string[], most = 6): string =>
   items.slice(0, most).join(', ') + (items.length > most ? ` and ${items.length - most} more` : '');
@@ -104,7 +103,7 @@ function fileLines({
     takenFor,
     seasonId && `season ${seasonId}`,
     rounds.length > 0 && formatRounds(rounds),
-    used.length > 0 && counted(rows, 'row'),
+    used.length > 0 && formatCount(rows, 'row'),
   ];
   return [
     `${file}: ${facts.filter(Boolean).join(', ')}`,
@@ -140,7 +139,7 @@ function changeLines({ seasonId, counts, processed, rescored, forecast }: Season
 
 function verdictOf({ ok, dryRun, changes, errors, omitted }: Report): string {
   if (!ok)
-    return `Failed with ${counted(errors.length + omitted.errors, 'error')}: nothing was imported.`;
+    return `Failed with ${formatCount(errors.length + omitted.errors, 'error')}: nothing was imported.`;
   if (changes.length === 0) return 'Nothing changed.';
   return dryRun ? 'Dry run: this is what would change. Nothing was stored.' : 'Imported.';
 }

@@ -1,7 +1,8 @@
+import { formatCount } from '@fba/core/format-count';
 import type { Database } from '../db/connection';
 import { loadSeason, seasonIds } from '../season/load';
 import { roundState } from '../season/round-state';
-import { counted, someOf } from './report';
+import { someOf } from './report';
 
 const RUNS_SHOWN = 10;
 
@@ -25,11 +26,11 @@ async function roundLines(db: Database, seasonId: string, now: number): Promise<
       .filter((club) => !lines.some((line) => line.played && line.teamId === club));
     const pending = games.filter((game) => game.homeScore === null).length;
     const facts = [
-      lines.length > 0 && counted(lines.length, 'stat line'),
-      own(season.prices).length > 0 && counted(own(season.prices).length, 'price'),
+      lines.length > 0 && formatCount(lines.length, 'stat line'),
+      own(season.prices).length > 0 && formatCount(own(season.prices).length, 'price'),
       own(season.injuryLists).length > 0 && 'injury list',
       own(forecasts).length > 0 && 'projections',
-      state === 'processed' && pending > 0 && `waits for ${counted(pending, 'result')}`,
+      state === 'processed' && pending > 0 && `waits for ${formatCount(pending, 'result')}`,
       state === 'completed' &&
         `waits for stat lines${lines.length > 0 ? ` of ${someOf(lacking)}` : ''}`,
     ];

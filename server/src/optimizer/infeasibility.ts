@@ -1,4 +1,4 @@
-import { counted } from '@fba/core/rules/lineup';
+import { formatCount } from '@fba/core/format-count';
 import { formatTenths } from '@fba/core/rules/money';
 import { SLOTS, squadSize } from '@fba/core/rules/squad';
 import { sumBy } from 'es-toolkit';
@@ -22,10 +22,10 @@ export function findTrivialInfeasibility({
     if (forcedCount > slotCount) {
       return slot === 'coach'
         ? `A team has room for ${slotCount === 0 ? 'no' : 'one'} coach.`
-        : `A team has room for ${counted(slotCount, slot)}, and you force in ${forcedCount}.`;
+        : `A team has room for ${formatCount(slotCount, slot)}, and you force in ${forcedCount}.`;
     }
     if (candidates.filter((candidate) => candidate.slot === slot).length < slotCount) {
-      return `A team needs ${counted(slotCount, slot)}, and too few are left to choose from.`;
+      return `A team needs ${formatCount(slotCount, slot)}, and too few are left to choose from.`;
     }
   }
   if (getCost(forced) <= budget) return undefined;
@@ -51,15 +51,15 @@ export function explainInfeasibility(problem: Problem): string {
   const relaxations: [overrides: Partial<Problem>, reason: string][] = [
     [
       { maxChanges: size },
-      `It takes more than the ${counted(maxChanges, 'change')} that this run may make.`,
+      `It takes more than the ${formatCount(maxChanges, 'change')} that this run may make.`,
     ],
     [
       { maxBought: size },
-      `It takes more than the round’s ${counted(maxBought ?? size, 'trade')}, counted from your last fielded team.`,
+      `It takes more than the round’s ${formatCount(maxBought ?? size, 'trade')}, counted from your last fielded team.`,
     ],
     [
       { rules: { ...rules, maxPerClub: size } },
-      `A team holds at most ${counted(rules.maxPerClub, 'player')} from one club.`,
+      `A team holds at most ${formatCount(rules.maxPerClub, 'player')} from one club.`,
     ],
   ];
   let relaxed = problem;

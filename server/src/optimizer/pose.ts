@@ -3,8 +3,9 @@ import type { Projection } from '@fba/core/api/forecasts';
 import type { Selection, Squad } from '@fba/core/api/lineups';
 import type { OptimizerRequest } from '@fba/core/api/optimizer';
 import { Refused } from '@fba/core/api/refusals';
+import { formatCount } from '@fba/core/format-count';
 import type { Listing } from '@fba/core/rules/almanac';
-import { counted, type Standing } from '@fba/core/rules/lineup';
+import { type Standing } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import { optimizerLimits } from '@fba/core/rules/plans';
 import { EMPTY_SELECTION, membersOf, SLOTS, squadSize } from '@fba/core/rules/squad';
@@ -53,7 +54,7 @@ function checkBase({ rules, market, round }: Standing, base: Squad): void {
   for (const slot of SLOTS) {
     if (listings.filter((listing) => listing.slot === slot).length <= rules.slots[slot]) continue;
     if (slot === 'coach') refuse('This season has no coach slot.');
-    refuse(`The court has room for ${counted(rules.slots[slot], slot)}.`);
+    refuse(`The court has room for ${formatCount(rules.slots[slot], slot)}.`);
   }
 }
 

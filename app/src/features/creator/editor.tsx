@@ -1,5 +1,6 @@
+import { formatCount } from '@fba/core/format-count';
 import { formationOf, selectionOn, withFormation, type Board } from '@fba/core/rules/board';
-import { brokenRules, counted, type BrokenRule } from '@fba/core/rules/lineup';
+import { brokenRules, type BrokenRule } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
 import { useNavigator } from '../../navigation/routes';
@@ -37,7 +38,7 @@ export function problemsWith({ standing, board }: Work, recording: boolean): Bro
   );
   return [
     ...rest,
-    { code: 'slots', message: `Fill ${counted(empty, 'empty slot')} to complete the team.` },
+    { code: 'slots', message: `Fill ${formatCount(empty, 'empty slot')} to complete the team.` },
   ];
 }
 

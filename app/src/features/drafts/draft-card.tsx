@@ -1,6 +1,7 @@
 import type { Round } from '@fba/core/api/league';
 import type { SavedLineup } from '@fba/core/api/lineups';
-import { costOf, counted, creditsLeft } from '@fba/core/rules/lineup';
+import { formatCount } from '@fba/core/format-count';
+import { costOf, creditsLeft } from '@fba/core/rules/lineup';
 import { formatTenths, toCredits } from '@fba/core/rules/money';
 import { tradesBetween } from '@fba/core/rules/trades';
 import type { ReactElement } from 'react';
@@ -84,7 +85,7 @@ export function DraftCard({
     (ins.length === 0
       ? 'No trades'
       : ins.length > 4
-        ? counted(ins.length, 'trade')
+        ? formatCount(ins.length, 'trade')
         : `In: ${ins.join(', ')}`);
   const show = (): void => navigator.navigate('Draft', { id: draft.id });
 

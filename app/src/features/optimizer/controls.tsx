@@ -1,5 +1,6 @@
 import type { Squad } from '@fba/core/api/lineups';
 import type { OptimizerRequest } from '@fba/core/api/optimizer';
+import { formatCount } from '@fba/core/format-count';
 import type { Market } from '@fba/core/rules/almanac';
 import type { OptimizerLimits } from '@fba/core/rules/plans';
 import { membersOf } from '@fba/core/rules/squad';
@@ -12,7 +13,6 @@ import { ChevronDown, Minus, Plus, X } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { openMenu } from '../../ui/sheet';
 import { space } from '../../ui/theme';
-import { counted } from '@fba/core/rules/lineup';
 
 const LISTS = [
   { list: 'forceIn', label: 'Force in', prefix: 'In', icon: Plus },
@@ -52,7 +52,7 @@ export function Controls({ market, base, limits, request, onChange }: Props): Re
           label:
             maxChanges === 0
               ? 'No changes, only the best roles'
-              : `At most ${counted(maxChanges, 'change')}`,
+              : `At most ${formatCount(maxChanges, 'change')}`,
           onPress: () => onChange({ maxChanges }),
         }),
       ),
@@ -62,7 +62,7 @@ export function Controls({ market, base, limits, request, onChange }: Props): Re
     <Row wrap style={{ rowGap: 0, columnGap: 6, marginVertical: -space.xs }}>
       <Chip
         icon={ChevronDown}
-        label={`Max ${counted(request.maxChanges ?? limits.maxChanges, 'change')}`}
+        label={`Max ${formatCount(request.maxChanges ?? limits.maxChanges, 'change')}`}
         onPress={chooseLimit}
       />
       {LISTS.map((entry) => (

@@ -1,7 +1,7 @@
 import type { OptimizerResult } from '@fba/core/api/optimizer';
+import { formatCount } from '@fba/core/format-count';
 import { planGameDays } from '@fba/core/game-day/plan';
 import type { Market } from '@fba/core/rules/almanac';
-import { counted } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import { tradesBetween } from '@fba/core/rules/trades';
 import { useMemo, type ReactElement } from 'react';
@@ -58,7 +58,7 @@ export function TradeLadder({ steps, chosen, onChoose }: LadderProps): ReactElem
               ]}
             />
             <Text kind="tiny" tone="quiet" center>
-              {steps.length > 5 ? step.maxChanges : counted(step.maxChanges, 'trade')}
+              {steps.length > 5 ? step.maxChanges : formatCount(step.maxChanges, 'trade')}
             </Text>
           </Touch>
         ))}

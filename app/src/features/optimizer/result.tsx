@@ -1,6 +1,6 @@
 import type { Objective, OptimizerResult } from '@fba/core/api/optimizer';
+import { formatCount } from '@fba/core/format-count';
 import type { Market } from '@fba/core/rules/almanac';
-import { counted } from '@fba/core/rules/lineup';
 import type { ReactElement } from 'react';
 import { useSeason } from '../../data/season';
 import { TradeRow } from '../../parts/trade-row';
@@ -42,7 +42,7 @@ export function Result({
         <Text kind="note">
           {trades.length === 0
             ? 'No trade improves on this team'
-            : `${HEADLINES[objective]} with ${counted(trades.length, 'trade')}`}
+            : `${HEADLINES[objective]} with ${formatCount(trades.length, 'trade')}`}
         </Text>
         <Row spread wrap>
           <Text kind="hero" numeric tone={toneOf(gainOf(result))}>

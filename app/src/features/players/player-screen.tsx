@@ -1,5 +1,5 @@
 import type { LogRow } from '@fba/core/api/league';
-import { counted } from '@fba/core/rules/lineup';
+import { formatCount } from '@fba/core/format-count';
 import { useState, type ReactElement } from 'react';
 import { useSeason } from '../../data/season';
 import type { ScreenProps } from '../../navigation/routes';
@@ -46,7 +46,7 @@ function Averages({ log }: { log: LogRow[] }): ReactElement {
             </Column>
           ))}
         </Row>
-        <Text kind="note">{`${span === 'per40' ? 'Per 40 minutes' : 'A game'}, over ${counted(games.length, 'game')}. FP is fantasy points.`}</Text>
+        <Text kind="note">{`${span === 'per40' ? 'Per 40 minutes' : 'A game'}, over ${formatCount(games.length, 'game')}. FP is fantasy points.`}</Text>
       </Card>
     </>
   );

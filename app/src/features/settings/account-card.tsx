@@ -1,4 +1,4 @@
-import { counted } from '@fba/core/rules/lineup';
+import { formatCount } from '@fba/core/format-count';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../data/lineups';
 import { useRuntime, useSession } from '../../data/runtime-context';
@@ -44,7 +44,7 @@ export function AccountCard(): ReactElement {
   const warnOfUnsent = (): void =>
     confirm(
       'Sign out?',
-      `${counted(unsent, 'change')} did not reach the server yet. This phone keeps them for your next sign-in.`,
+      `${formatCount(unsent, 'change')} did not reach the server yet. This phone keeps them for your next sign-in.`,
       signOut,
     );
 

@@ -20,7 +20,6 @@ import { ArrowUpDown, Check, Lock, Search, SlidersHorizontal } from '../../ui/ic
 import { Column, Row, useContentWidth } from '../../ui/layout';
 import { openMenu, openSheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useOpenMember } from '../member-row';
 import { usePullToRefresh } from '../screen';

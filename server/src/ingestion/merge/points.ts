@@ -1,9 +1,10 @@
+import { formatCount } from '@fba/core/format-count';
 import { playerPoints, type BoxScore } from '@fba/core/rules/scoring';
 import { rowsById } from '../../season/clubs';
 import type { GameRow, StatLine } from '../../season/data';
 import { SCORED_STATISTICS } from '../read/kinds';
 import { placeOf } from '../read/sheet';
-import { counted, fail, warn } from '../report';
+import { fail, warn } from '../report';
 import type { Origins } from './box-scores';
 import { scheduleOf } from './calendar';
 import type { Draft } from './draft';
@@ -115,6 +116,6 @@ export function settlePoints(draft: Draft, origins: Origins): void {
     warn(
       draft.report,
       {},
-      `The win bonus is left out of ${counted(undecided, 'stat line')} until the results are imported.`,
+      `The win bonus is left out of ${formatCount(undecided, 'stat line')} until the results are imported.`,
     );
 }

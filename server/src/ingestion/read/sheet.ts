@@ -1,5 +1,6 @@
+import { formatCount } from '@fba/core/format-count';
 import * as v from 'valibot';
-import { counted, fail, quote, warn, type FileSummary, type Place, type Report } from '../report';
+import { fail, quote, warn, type FileSummary, type Place, type Report } from '../report';
 import { CELLS, type Values } from './cells';
 import { knownHeader, type Field } from './columns';
 import { kindOf, KINDS, type Kind } from './kinds';
@@ -80,7 +81,7 @@ function getDataRows(
     return fail(
       report,
       { file, row },
-      `It has ${counted(cells.length, 'cell')}, and the header has ${width}. ${advice}`,
+      `It has ${formatCount(cells.length, 'cell')}, and the header has ${width}. ${advice}`,
     );
   });
 }
