@@ -1,7 +1,7 @@
 /** Search parameters that affect its speed and never its optimum. */
 export const TUNING = {
   /** From the largest bound to the first threshold, relative to the model's `maxMagnitude`. */
-  initialGap: 5e-4,
+  initialGap: 2e-3,
   gapGrowthFactor: 2,
   maxNodesWithSharedMultipliers: 300,
   /** In a smaller search the transposition table costs more time than it saves. */
