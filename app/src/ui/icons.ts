@@ -3,7 +3,6 @@ export type { LucideIcon as Icon } from 'lucide-react-native';
 export { default as ArrowLeftRight } from 'lucide-react-native/icons/arrow-left-right';
 export { default as ArrowRight } from 'lucide-react-native/icons/arrow-right';
 export { default as ArrowUpDown } from 'lucide-react-native/icons/arrow-up-down';
-export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as CalendarClock } from 'lucide-react-native/icons/calendar-clock';
 export { default as ChartLine } from 'lucide-react-native/icons/chart-line';
 export { default as Check } from 'lucide-react-native/icons/check';

@@ -25,7 +25,6 @@ export type SeasonRules = typeof SeasonRules.infer;
 
 /** `currentRound` is the open round; with none, the first unprocessed one, or else the last. */
 const Season = SeasonRules.merge({ currentRound: 'number' });
-export type Season = typeof Season.infer;
 
 const Round = type({
   id: 'string',

@@ -59,7 +59,7 @@ function refuseInvalid(standing: Standing, lineup: SavedLineup): Refusal | undef
   };
 }
 
-export function refuseNewDraft(
+function refuseNewDraft(
   { lineups, tier }: Pick<EditContext, 'lineups' | 'tier'>,
   roundId: string,
 ): Refusal | undefined {

@@ -36,7 +36,7 @@ const getFirstTipOff = (round) => Date.parse('2030-12-24T18:00:00Z') + 7 * (roun
 export const getDeadline = (round) => getFirstTipOff(round) - MINUTE;
 
 /** In every round, A plays B on the first day; C plays D and E plays F on the second. */
-export const GAMES = [1, 2, 3, 4].flatMap((round) =>
+const GAMES = [1, 2, 3, 4].flatMap((round) =>
   ['AB', 'CD', 'EF'].map(([homeTeamId, awayTeamId], index) => ({
     gameId: `${homeTeamId}${awayTeamId}${round}`,
     round,
