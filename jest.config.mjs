@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const SWC = [
   '@swc/jest',
   { module: { type: 'commonjs' }, jsc: { transform: { react: { runtime: 'automatic' } } } },
@@ -42,6 +44,8 @@ const createNativeProject = (platform) => ({
 
 export default {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.min(availableParallelism(), 4),
   globalSetup: '<rootDir>/server/test/global-setup.ts',
   globalTeardown: '<rootDir>/server/test/global-teardown.ts',
   projects: [
