@@ -14,6 +14,8 @@
       }
       body {
         overflow: hidden;
+        /* As on a phone, text outside inputs is not selectable. */
+        user-select: none;
       }
       #root {
         display: flex;

@@ -16,7 +16,7 @@ export type Screens = {
   Home: NavigatorScreenParams<Tabs> | undefined;
   Record: { roundId: string };
   /** With `recording`, the id of the round being recorded; without, it picks for the Creator. */
-  Picker: { place: number; recording?: string };
+  Picker: { index: number; recording?: string };
   Optimizer: undefined;
   GameDay: undefined;
   GameDayPlan: undefined;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../data/runtime-context';
 import { goBack, useNavigator } from '../navigation/routes';
 import { IconButton } from '../ui/button';
+import { Deferred } from '../ui/deferred';
 import { ChevronLeft } from '../ui/icons';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -64,6 +65,8 @@ export function Screen({
   const navigator = useNavigator();
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
+  // A pushed screen commits its header first, so that its transition starts without delay.
+  const Content = tab ? Fragment : Deferred;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: tab ? 0 : bottom }]}>
@@ -87,27 +90,29 @@ export function Screen({
           </Column>
           {aside}
         </Row>
-        {fixed ? (
-          <View style={styles.fixed}>
-            {tab && <StatusNotices />}
-            {children}
-          </View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <StatusNotices />
-            {children}
-          </ScrollView>
-        )}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
+        <Content>
+          {fixed ? (
+            <View style={styles.fixed}>
+              {tab && <StatusNotices />}
+              {children}
+            </View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              refreshControl={refreshControl}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <StatusNotices />
+              {children}
+            </ScrollView>
+          )}
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Content>
       </View>
     </KeyboardAvoidingView>
   );

@@ -3,6 +3,7 @@ import { formationOf, selectionOn, withFormation, type Board } from '@fba/core/r
 import { brokenRules, type BrokenRule } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useNavigator } from '../../navigation/routes';
 import { Court } from '../../parts/court/court';
 import { planningFigures } from '../../parts/court/planning-figures';
@@ -48,28 +49,31 @@ interface Props {
   recording?: boolean;
 }
 
-/** The court that can be changed: tap a place to fill it, hold a player to make him captain. */
+/** The editable court. A tap on a slot opens the picker, and a long press sets the captain. */
 export function Editor({ work, projections, recording }: Props): ReactElement {
   const navigator = useNavigator();
   const { board, round, standing, setBoard } = work;
   const formations = standing.rules.bench?.formations;
+  const setFormation = useLatestCallback((formation: string) =>
+    setBoard(withFormation(board, formation)),
+  );
   return (
     <>
       <Court
         board={board}
         round={round}
         figures={planningFigures(standing, projections)}
-        onPress={(place) =>
-          navigator.navigate('Picker', { place, ...(recording && { recording: round.id }) })
+        onPress={(index) =>
+          navigator.navigate('Picker', { index, ...(recording && { recording: round.id }) })
         }
-        onLongPress={(place) => makeCaptain(work, place)}
+        onLongPress={(index) => makeCaptain(work, index)}
       />
       {formations && (
         <Segmented
           label="Formation"
           options={Object.fromEntries(formations.map((name) => [name, name]))}
           value={formationOf(board)}
-          onChange={(formation) => setBoard(withFormation(board, formation))}
+          onChange={setFormation}
         />
       )}
       <Text kind="note" center>

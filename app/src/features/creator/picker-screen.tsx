@@ -13,7 +13,6 @@ import { usePlan } from '../../parts/plan';
 import { Screen } from '../../parts/screen';
 import { dotted, ROLE_NAMES } from '../../parts/words';
 import { Chip } from '../../ui/choices';
-import { Deferred } from '../../ui/deferred';
 import { Pill } from '../../ui/figures';
 import { figure } from '../../ui/format';
 import { tellFailure } from '../../ui/toasts';
@@ -22,7 +21,7 @@ import { PlaceActions } from './place-actions';
 import { useRecording } from './recording';
 
 /** Those who could fill a slot, with the price and club that they had in the market's round. */
-function onOffer(season: Season, market: Market, slot: Slot, recording: boolean): Member[] {
+function listCandidates(season: Season, market: Market, slot: Slot, recording: boolean): Member[] {
   return [...market.values()].flatMap(({ id, teamId, tenths, ...listing }) => {
     const member = season.member(id);
     return member && listing.slot === slot && (listing.buyable || recording)
@@ -38,86 +37,84 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const recording = route.params.recording !== undefined;
   const work = recording ? record : plan;
   const projections = useProjections(recording ? undefined : plan?.round.number).data;
-  const [index, setIndex] = useState(route.params.place);
+  const [index, setIndex] = useState(route.params.index);
   const [search, setSearch] = useState('');
   // A team that was really fielded may be worth more than the budget that the app knows of.
   const [affordableOnly, setAffordableOnly] = useState(!recording);
-  const place = work?.board.places[index];
-  if (!work || !place) return <Missing what="slot" />;
+  const entry = work?.board.places[index];
+  if (!work || !entry) return <Missing what="slot" />;
 
   const { board, standing } = work;
   const others = selectionOn(withMember(board, index, null));
   const funds = record?.bank === undefined ? creditsLeft(standing, others) : Infinity;
-  const taken = membersOf(selectionOn(board));
-  const offered = onOffer(season, standing.market, place.slot, recording);
+  const selectedIds = membersOf(selectionOn(board));
+  const candidates = listCandidates(season, standing.market, entry.slot, recording);
   // Someone who is searched for by name shows, with his shortfall, even if he costs too much.
-  const ceiling = affordableOnly && search === '' ? funds : Infinity;
-  const members = offered.filter(
-    ({ id, price }) => !taken.includes(id) && toTenths(price ?? 0) <= ceiling,
+  const priceLimit = affordableOnly && search === '' ? funds : Infinity;
+  const members = candidates.filter(
+    ({ id, price }) => !selectedIds.includes(id) && toTenths(price ?? 0) <= priceLimit,
   );
   const getNote = recording
     ? (member: Member) =>
         dotted(season.team(member.teamId)?.shortName, `${figure(member.price)} cr`)
     : undefined;
-  const holder = offered.find(({ id }) => id === place.id);
+  const currentMember = candidates.find(({ id }) => id === entry.id);
 
   const getShortfall = (id: string): string | undefined => {
-    const short = (standing.market.get(id)?.tenths ?? 0) - funds;
-    return short > 0 ? `${formatTenths(short)} credits short` : undefined;
+    const shortfall = (standing.market.get(id)?.tenths ?? 0) - funds;
+    return shortfall > 0 ? `${formatTenths(shortfall)} credits short` : undefined;
   };
 
-  const pick = (id: string): void => {
+  const pickMember = (id: string): void => {
     const next = withMember(board, index, id);
-    const overClubLimit = (team: typeof others): { message: string }[] =>
+    const getClubViolations = (team: typeof others): { message: string }[] =>
       brokenRules(standing, team, { recording }).filter(({ code }) => code === 'club');
-    const broken = overClubLimit({ ...others, playerIds: [...others.playerIds, id] });
-    const refusal = broken.length > overClubLimit(others).length && broken.at(-1);
+    const broken = getClubViolations({ ...others, playerIds: [...others.playerIds, id] });
+    const refusal = broken.length > getClubViolations(others).length && broken.at(-1);
     if (refusal) return tellFailure(refusal);
     work.setBoard(next);
-    const following = nextEmptyPlace(next, index);
-    if (following === undefined) return goBack(navigation);
-    setIndex(following);
+    const nextIndex = nextEmptyPlace(next, index);
+    if (nextIndex === undefined) return goBack(navigation);
+    setIndex(nextIndex);
     setSearch('');
   };
 
-  const empty = emptyPlaces(board);
+  const emptyCount = emptyPlaces(board);
   return (
     <Screen
       fixed
-      title={`Pick a ${place.slot}`}
+      title={`Pick a ${entry.slot}`}
       subtitle={
         dotted(
-          season.rules.bench && place.role !== 'coach' && ROLE_NAMES[place.role],
+          season.rules.bench && entry.role !== 'coach' && ROLE_NAMES[entry.role],
           funds < Infinity && `${figure(toCredits(funds))} credits to spend`,
         ) || undefined
       }
-      aside={empty > 1 && <Pill label={`${empty} to go`} />}
+      aside={emptyCount > 1 && <Pill label={`${emptyCount} to go`} />}
     >
       {search === '' && (
-        <PlaceActions work={work} index={index} note={holder && getNote?.(holder)} />
+        <PlaceActions work={work} index={index} note={currentMember && getNote?.(currentMember)} />
       )}
-      <Deferred>
-        <MemberList
-          members={members}
-          projections={projections}
-          offered={['injury', 'maxPrice', 'teamId']}
-          search={search}
-          onSearch={setSearch}
-          autoFocus={recording && empty > 0}
-          onPick={pick}
-          getNote={getNote}
-          getWarning={getShortfall}
-          chips={
-            funds < Infinity && (
-              <Chip
-                label="Affordable"
-                on={affordableOnly}
-                onPress={() => setAffordableOnly(!affordableOnly)}
-              />
-            )
-          }
-        />
-      </Deferred>
+      <MemberList
+        members={members}
+        projections={projections}
+        offered={['injury', 'maxPrice', 'teamId']}
+        search={search}
+        onSearch={setSearch}
+        autoFocus={recording && emptyCount > 0}
+        onPick={pickMember}
+        getNote={getNote}
+        getWarning={getShortfall}
+        chips={
+          funds < Infinity && (
+            <Chip
+              label="Affordable"
+              on={affordableOnly}
+              onPress={() => setAffordableOnly(!affordableOnly)}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -18,7 +18,6 @@ import { Screen } from '../../parts/screen';
 import { TradeRow } from '../../parts/trade-row';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/choices';
-import { Deferred } from '../../ui/deferred';
 import { Lock, Share } from '../../ui/icons';
 import { Card, Divider, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
@@ -78,21 +77,19 @@ function DraftPage({ round, draft }: { round: Round; draft: SavedLineup }): Reac
       <Card>
         <DraftFigures round={round} draft={draft} />
       </Card>
-      <Deferred>
-        <Court
-          board={boardOf(rules, market, draft)}
-          round={round}
-          figures={planningFigures(standing, projections)}
+      <Court
+        board={boardOf(rules, market, draft)}
+        round={round}
+        figures={planningFigures(standing, projections)}
+      />
+      {projections && !readOnly && (
+        <GameDayPlan
+          market={market}
+          projections={projections}
+          selection={draft}
+          onArrange={(arranged) => openInCreator(round, arranged, draft.id)}
         />
-        {projections && !readOnly && (
-          <GameDayPlan
-            market={market}
-            projections={projections}
-            selection={draft}
-            onArrange={(arranged) => openInCreator(round, arranged, draft.id)}
-          />
-        )}
-      </Deferred>
+      )}
     </Screen>
   );
 }

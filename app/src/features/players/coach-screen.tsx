@@ -4,7 +4,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Missing } from '../../parts/missing';
 import { Screen } from '../../parts/screen';
 import { dotted } from '../../parts/words';
-import { Deferred } from '../../ui/deferred';
 import { Stat } from '../../ui/figures';
 import { figure } from '../../ui/format';
 import { Jersey } from '../../ui/jersey';
@@ -45,16 +44,14 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
           <Stat label="Last 5" value={figure(perGame(log.slice(-5), 'FP'))} />
         </Row>
       </Card>
-      <Deferred>
-        <CoachAnalyticsCard coachId={id} />
-        <PriceCard member={coach} />
-        <GameLog log={log} />
-        {team && (
-          <Card>
-            <TeamLink team={team} />
-          </Card>
-        )}
-      </Deferred>
+      <CoachAnalyticsCard coachId={id} />
+      <PriceCard member={coach} />
+      <GameLog log={log} />
+      {team && (
+        <Card>
+          <TeamLink team={team} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Screen } from '../../parts/screen';
 import { dotted, SLOT_NAMES } from '../../parts/words';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
-import { Deferred } from '../../ui/deferred';
 import { Pill, Stat } from '../../ui/figures';
 import { day, figure } from '../../ui/format';
 import { Columns } from '../../ui/icons';
@@ -88,17 +87,15 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
         </Notice>
       )}
       <ProjectionCard member={player} />
-      <Deferred>
-        <PriceCard member={player} />
-        <Averages log={log} />
-        <GameLog log={log} />
-        {team && (
-          <Card>
-            <TeamLink team={team} />
-          </Card>
-        )}
-        <ShareLink page="player" id={id} name={name} />
-      </Deferred>
+      <PriceCard member={player} />
+      <Averages log={log} />
+      <GameLog log={log} />
+      {team && (
+        <Card>
+          <TeamLink team={team} />
+        </Card>
+      )}
+      <ShareLink page="player" id={id} name={name} />
     </Screen>
   );
 }

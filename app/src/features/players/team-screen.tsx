@@ -14,7 +14,6 @@ import { Screen } from '../../parts/screen';
 import { dotted, nextFixtureOf, opponentOf, resultOf, SLOT_NAMES } from '../../parts/words';
 import { HeatCell } from '../../ui/charts/bars';
 import { Segmented } from '../../ui/choices';
-import { Deferred } from '../../ui/deferred';
 import { figure, moment } from '../../ui/format';
 import { Jersey } from '../../ui/jersey';
 import { Card, Row } from '../../ui/layout';
@@ -155,12 +154,10 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
         {(data) => <Defense team={team} insights={data} />}
       </PremiumBlock>
       <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
-      <Deferred>
-        {view === 'roster' && <Roster team={team} />}
-        {view === 'schedule' && <Schedule team={team} />}
-        {view === 'coach' && <Coaching team={team} />}
-        <ShareLink page="team" id={team.id} name={team.name} />
-      </Deferred>
+      {view === 'roster' && <Roster team={team} />}
+      {view === 'schedule' && <Schedule team={team} />}
+      {view === 'coach' && <Coaching team={team} />}
+      <ShareLink page="team" id={team.id} name={team.name} />
     </Screen>
   );
 }
