@@ -1,9 +1,13 @@
-import * as Sentry from '@sentry/react-native';
+import type * as Sentry from '@sentry/react-native';
 
 export interface Monitoring {
   setConsent(consent: boolean): void;
   report(error: unknown): void;
 }
+
+/** An inline require, so that Sentry's 400 modules are evaluated only after consent. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadSentry = (): typeof Sentry => require('@sentry/react-native');
 
 /** Crash reports. Sentry is not started before consent, and is closed when consent ends. */
 export function createMonitoring(dsn: string | undefined): Monitoring {
@@ -12,8 +16,8 @@ export function createMonitoring(dsn: string | undefined): Monitoring {
     setConsent(consent) {
       if (!dsn || consent === running) return;
       running = consent;
-      if (!consent) return void Sentry.close();
-      Sentry.init({
+      if (!consent) return void loadSentry().close();
+      loadSentry().init({
         dsn,
         // The native side adds an installation id, and its crashes bypass `beforeSend`.
         enableNative: false,
@@ -28,7 +32,7 @@ export function createMonitoring(dsn: string | undefined): Monitoring {
       });
     },
     report(error) {
-      if (running) Sentry.captureException(error);
+      if (running) loadSentry().captureException(error);
     },
   };
 }
