@@ -10,7 +10,7 @@ import { useSeason } from '../../data/season';
 import { showTab, useNavigator } from '../../navigation/routes';
 import { Countdown, RoundStepper } from '../../parts/rounds';
 import { useSaving } from '../../parts/saving';
-import { Screen } from '../../parts/screen';
+import { Screen, usePullToRefresh } from '../../parts/screen';
 import { Chip } from '../../ui/choices';
 import { Columns, Layers, Lock } from '../../ui/icons';
 import { Row } from '../../ui/layout';
@@ -27,6 +27,7 @@ function RoundDrafts({ round }: { round: Round }): ReactElement {
   const navigator = useNavigator();
   const { submit } = useSaving();
   const tier = useTier();
+  const refreshControl = usePullToRefresh();
   const drafts = useLineups().drafts(round);
   const readOnly = useSeason().hasStarted(round);
   const limit = DRAFT_LIMITS[tier];
@@ -63,6 +64,7 @@ function RoundDrafts({ round }: { round: Round }): ReactElement {
         <DraggableFlatList
           {...SCROLL_GESTURE}
           data={drafts}
+          refreshControl={refreshControl}
           keyExtractor={({ id }) => id}
           containerStyle={{ flex: 1 }}
           renderItem={({ item, drag, isActive }) => (

@@ -31,20 +31,20 @@ interface Props {
 export function Controls({ market, base, limits, request, onChange }: Props): ReactElement {
   const season = useSeason();
   const { players, coaches } = season.league;
-  const held = membersOf(base);
-  const forced = [...request.forceIn, ...request.forceOut];
+  const baseIds = membersOf(base);
+  const forcedIds = [...request.forceIn, ...request.forceOut];
 
-  const force = ({ list, label }: (typeof LISTS)[number]): void => {
+  const openForceSheet = ({ list, label }: (typeof LISTS)[number]): void => {
     const members = [...players, ...(limits.mayChangeCoach ? coaches : [])].filter(
-      ({ id }) => !forced.includes(id) && (held.includes(id) || market.get(id)?.buyable),
+      ({ id }) => !forcedIds.includes(id) && (baseIds.includes(id) || market.get(id)?.buyable),
     );
     askForMember(label, {
       members,
-      first: list === 'forceOut' ? held : [],
+      first: list === 'forceOut' ? baseIds : [],
       onChoose: (id) => onChange({ [list]: [...request[list], id] }),
     });
   };
-  const chooseLimit = (): void =>
+  const openLimitMenu = (): void =>
     openMenu(
       'Most changes',
       Array.from({ length: limits.maxChanges + 1 }, (_, fewer) => limits.maxChanges - fewer).map(
@@ -60,13 +60,20 @@ export function Controls({ market, base, limits, request, onChange }: Props): Re
 
   return (
     <Row wrap style={{ rowGap: 0, columnGap: 6, marginVertical: -space.xs }}>
-      <Chip
-        icon={ChevronDown}
-        label={`Max ${formatCount(request.maxChanges ?? limits.maxChanges, 'change')}`}
-        onPress={chooseLimit}
-      />
+      {baseIds.length > 0 && (
+        <Chip
+          icon={ChevronDown}
+          label={`Max ${formatCount(request.maxChanges ?? limits.maxChanges, 'change')}`}
+          onPress={openLimitMenu}
+        />
+      )}
       {LISTS.map((entry) => (
-        <Chip key={entry.list} icon={entry.icon} label={entry.label} onPress={() => force(entry)} />
+        <Chip
+          key={entry.list}
+          icon={entry.icon}
+          label={entry.label}
+          onPress={() => openForceSheet(entry)}
+        />
       ))}
       {LISTS.flatMap(({ list, prefix }) =>
         request[list].map((id) => (

@@ -36,13 +36,14 @@ export function Result({
   const season = useSeason();
   const theme = useTheme();
   const { trades, projectedBudget, creditsLeft } = result;
+  const hasSales = trades.some(({ outId }) => outId !== null);
   return (
     <>
       <Card aria-label="Result" style={{ gap: 0 }}>
         <Text kind="note">
           {trades.length === 0
             ? 'No trade improves on this team'
-            : `${HEADLINES[objective]} with ${formatCount(trades.length, 'trade')}`}
+            : `${HEADLINES[objective]} with ${formatCount(trades.length, hasSales ? 'trade' : 'pick')}`}
         </Text>
         <Row spread wrap>
           <Text kind="hero" numeric tone={toneOf(gainOf(result))}>

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { useSeason } from '../../data/season';
 import { useNavigator } from '../../navigation/routes';
 import { searchFor } from '../../parts/market/filters';
+import { usePullToRefresh } from '../../parts/screen';
 import { dotted, nextFixtureOf } from '../../parts/words';
 import { SearchField } from '../../ui/field';
 import { Search } from '../../ui/icons';
@@ -37,6 +38,7 @@ export function TeamList({
   search: string;
   onSearch: (search: string) => void;
 }): ReactElement {
+  const refreshControl = usePullToRefresh();
   const matches = searchFor(search);
   const teams = useSeason()
     .league.teams.filter(({ name, shortName }) => matches(name, shortName))
@@ -44,7 +46,7 @@ export function TeamList({
   return (
     <>
       <SearchField value={search} onChange={onSearch} />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
         <Column gap="sm">
           {teams.map((team) => (
             <Column key={team.id} gap="sm">

@@ -76,7 +76,7 @@ export function filterMembers(
   });
 }
 
-/** Best first; those without the figure come last. */
+/** Sorts by descending key, then by descending price. Members without a key come last. */
 export function sortMembers(
   members: Member[],
   sort: SortName,
@@ -84,6 +84,6 @@ export function sortMembers(
 ): Member[] {
   return members
     .map((member) => ({ member, key: SORTS[sort].of(member, projections) ?? -1e9 }))
-    .sort((a, b) => b.key - a.key)
+    .sort((a, b) => b.key - a.key || (b.member.price ?? 0) - (a.member.price ?? 0))
     .map(({ member }) => member);
 }
