@@ -6,10 +6,12 @@ const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The Chromium that CHROMIUM_PATH names or PATH holds, with its own network traffic off. */
 export function launchOptions(): LaunchOptions {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const directories = process.env.PATH?.split(delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    COMMANDS.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+    COMMANDS.flatMap((name) => directories.map((directory) => join(directory, name))).find(
+      existsSync,
+    );
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
   const args = [
     '--disable-background-networking',
@@ -17,6 +19,8 @@ export function launchOptions(): LaunchOptions {
     '--disable-sync',
     '--disable-quic',
     '--disable-gpu',
+    // Each new context would load the address bar's popups, at about 2 s of CPU time.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
   ];
   return { executablePath, args };

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { subscriptionRoutes } from '@fba/core/api/subscriptions';
 import type { GooglePlaySettings } from '@fba/server/adapters/google-play';
+import { once } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { jwtVerify, type JWTPayload } from 'jose';
 import { APP_ID, lifetime, signingKey } from './keys';
 import type { Change, Period, Storefront, Subscription } from './subscription';
+
+/** One key for the process, since generating it takes longer than the rest of a test's setup. */
+const getSigningKey = once(signingKey);
 
 const TYPES: Record<Change, number> = {
   renewed: 2,
@@ -64,7 +68,7 @@ export function serveGooglePlay(
   subscriptions: Subscription[],
 ): GoogleStandIn {
   // One key plays both Google's and the service account's, since making one takes a while.
-  const key = signingKey();
+  const key = getSigningKey();
   const accessToken = randomUUID();
   const settings = {
     packageName: APP_ID,
