@@ -23,26 +23,26 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const arbitraryStep = (type, weight, fields = {}) => ({
+const createStepArbitrary = (type, weight, fields = {}) => ({
   weight,
   arbitrary: fc.record({ type: fc.constant(type), phoneIndex: fc.nat(1), ...fields }),
 });
 const arbitrarySteps = fc.array(
   fc.oneof(
-    arbitraryStep('edit', 20, {
+    createStepArbitrary('edit', 20, {
       action: fc.constantFrom('create', 'rename', 'lock', 'delete', 'record'),
       draftIndex: fc.nat(1),
     }),
-    arbitraryStep('sync', 14, {
+    createStepArbitrary('sync', 14, {
       faults: fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS)), { maxLength: 3 }),
     }),
-    arbitraryStep('restart', 3),
-    arbitraryStep('killBeforeResponse', 3),
-    arbitraryStep('deliverDelayedRequests', 2),
-    arbitraryStep('setClock', 4, {
+    createStepArbitrary('restart', 3),
+    createStepArbitrary('killBeforeResponse', 3),
+    createStepArbitrary('deliverDelayedRequests', 2),
+    createStepArbitrary('setClock', 4, {
       errorMs: fc.constantFrom(-400 * DAY, -MINUTE, MINUTE, 9 * DAY),
     }),
-    arbitraryStep('passDeadline', 1),
+    createStepArbitrary('passDeadline', 1),
   ),
   { minLength: 15, maxLength: 30 },
 );

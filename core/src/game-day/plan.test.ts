@@ -269,8 +269,8 @@ describe.each([
 
     test(`following the plan reaches the optimum for all but at most ${maxMissCount}`, () => {
       const regrets = cases.map(({ team, optimum }) => {
-        const policy = (selection, scores) => followAdvice(team, selection, scores);
-        return optimum - evaluatePolicy(team, policy, getPlan(team).arrangement);
+        const chooseMoves = (selection, scores) => followAdvice(team, selection, scores);
+        return optimum - evaluatePolicy(team, chooseMoves, getPlan(team).arrangement);
       });
       const missCount = regrets.filter((regret) => Math.abs(regret) > tolerance).length;
       expect(missCount).toBeLessThanOrEqual(maxMissCount);

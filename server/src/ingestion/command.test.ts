@@ -63,22 +63,22 @@ function command(cwd, args, env = {}) {
   return { ended, kill };
 }
 
-describe('the import folder', () => {
+describe('the import directory', () => {
   test('is one batch, which moves to done or failed with its report', async () => {
-    const folder = folderOf({
+    const importDirectory = folderOf({
       'a.json': shortLines(1),
       'b.csv': 'oops\n',
       'notes.txt': '',
       'c.csv.part': '',
       '~$d.xlsx': '',
     });
-    await ingestAndArchive(database.db, folder, [], { now });
+    await ingestAndArchive(database.db, importDirectory, [], { now });
     expect(processedRounds(await stored())).toEqual([]);
-    folderOf({ 'week/a.json': shortLines(1) }, folder);
-    await ingestAndArchive(database.db, folder, [], { now, dryRun: true });
-    const { movedTo } = await ingestAndArchive(database.db, folder, [], { now });
+    folderOf({ 'week/a.json': shortLines(1) }, importDirectory);
+    await ingestAndArchive(database.db, importDirectory, [], { now, dryRun: true });
+    const { movedTo } = await ingestAndArchive(database.db, importDirectory, [], { now });
 
-    expect(filesIn(folder)).toEqual([
+    expect(filesIn(importDirectory)).toEqual([
       'c.csv.part',
       'done/2021-01-01T100000/report.txt',
       'done/2021-01-01T100000/week/a.json',
@@ -92,9 +92,9 @@ describe('the import folder', () => {
   });
 
   test('is taken by one of two runs at once', async () => {
-    const folder = folderOf({ 'a.json': shortLines(1) });
+    const importDirectory = folderOf({ 'a.json': shortLines(1) });
     const reports = await Promise.all(
-      [1, 2].map(() => ingestAndArchive(database.db, folder, [], { now })),
+      [1, 2].map(() => ingestAndArchive(database.db, importDirectory, [], { now })),
     );
     expect(reports.map(({ ok, files }) => [ok, files.length]).sort()).toEqual([
       [true, 0],
@@ -103,11 +103,11 @@ describe('the import folder', () => {
   });
 
   test('keeps a file that was written to during the run', async () => {
-    const folder = folderOf({ 'a.json': shortLines(1) });
+    const importDirectory = folderOf({ 'a.json': shortLines(1) });
     const onProgress = (step) =>
-      step.startsWith('Storing') && appendFileSync(join(folder, 'a.json'), shortLines(2));
-    await ingestAndArchive(database.db, folder, [], { now, onProgress });
-    await ingestAndArchive(database.db, folder, [], { now });
+      step.startsWith('Storing') && appendFileSync(join(importDirectory, 'a.json'), shortLines(2));
+    await ingestAndArchive(database.db, importDirectory, [], { now, onProgress });
+    await ingestAndArchive(database.db, importDirectory, [], { now });
     expect(processedRounds(await stored())).toEqual([1, 2]);
   });
 

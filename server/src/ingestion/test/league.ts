@@ -34,7 +34,7 @@ const NAMES = {
   f2: 'José Núñez-Gil',
 };
 export const PLAYERS = Object.keys(NAMES);
-const clubOf = (id) => CLUBS.find((club) => club[0] === id[0].toUpperCase());
+const getClub = (id) => CLUBS.find((club) => club[0] === id[0].toUpperCase());
 
 export const GAMES_HEADER = 'gameId,round,tipOff,homeTeamId,awayTeamId';
 const PAIRINGS = ['AB CD EF', 'AC BE DF', 'AD BF CE', 'BA DC FE'];
@@ -52,20 +52,20 @@ export const FOLDER = {
   ),
   'players.csv': csv(
     'playerId,name,teamId,position',
-    PLAYERS.map((id) => `${id},${NAMES[id]},${clubOf(id)},guard`),
+    PLAYERS.map((id) => `${id},${NAMES[id]},${getClub(id)},guard`),
   ),
   'games.csv': csv(
     GAMES_HEADER,
     PAIRINGS.flatMap((pairs, index) =>
       pairs.split(' ').map(([home, away], game) => {
         const [round, day] = [index + 1, dayOf(index + 1, Math.min(game, 1))];
-        return `g${round}${home}${away},${round},${day}T18:00:00Z,${clubOf(home)},${clubOf(away)}`;
+        return `g${round}${home}${away},${round},${day}T18:00:00Z,${getClub(home)},${getClub(away)}`;
       }),
     ),
   ),
   'prices.csv': csv(
     'round,entityId,teamId,price',
-    PLAYERS.map((id) => `1,${id},${clubOf(id)},10`),
+    PLAYERS.map((id) => `1,${id},${getClub(id)},10`),
     CLUBS.map((club) => `1,k${club},${club},5`),
   ),
 };
