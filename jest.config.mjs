@@ -10,7 +10,6 @@ const SWC_NATIVE_PACKAGES = [
   ES_ONLY_PACKAGES,
   '@react-navigation|standard-navigation',
   '@sentry[a-z-]*',
-  '@shopify',
   'lucide-react-native',
   'react-error-boundary',
   'react-native-(gesture-handler|reanimated|redash|screens|svg|worklets)',

@@ -90,3 +90,14 @@ test('Insights waits for the live round to be processed', async ({
   await resumeApp(page);
   await expect(getNotice(page, 'Projections arrive after round 21 is processed')).toBeVisible();
 });
+
+test('scrolling the list renders players beyond the first screen', async ({ page, world }) => {
+  const { players } = await fetchLeague(world);
+  const { name } = players.sort((a, b) => b.stats.average - a.stats.average)[40];
+  await page.goto('/players');
+  await getResultRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(getResultRows(page).filter({ hasText: name })).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 15_000 });
+});

@@ -30,8 +30,8 @@
       }
       /*
        * A phone keeps the layout of a covered screen or inactive tab, and does not draw it. In a
-       * browser the stack sets display: none, where FlashList measures every row as 0 px and mounts
-       * them all, and inactive tabs are drawn behind the active one.
+       * browser the stack sets display: none, which discards the layout and measures every list row
+       * as 0 px, and inactive tabs are drawn behind the active one.
        */
       [aria-hidden='true'][style*='display: none'],
       [style*='z-index: -1'] > [aria-hidden='true'] {

@@ -22,13 +22,6 @@ jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
 );
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
-
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const { expo: expoConfig } = jest.requireActual('../../app.json');

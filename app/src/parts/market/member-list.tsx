@@ -1,5 +1,4 @@
 import type { Projections } from '@fba/core/rules/outlook';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useDeferredValue,
   useEffect,
@@ -8,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useTier } from '../../data/runtime-context';
 import { useSeason, type Member } from '../../data/season';
@@ -67,7 +66,7 @@ export function MemberList({
   const refreshControl = usePullToRefresh();
   const free = useTier() === 'free';
   const showForm = useContentWidth() > (onPick ? 340 : 300);
-  const list = useRef<FlashListRef<Member>>(null);
+  const list = useRef<FlatList<Member>>(null);
   const [filters, setFilters] = useState<Filters>({});
   const [selectedSort, setSelectedSort] = useState<SortName>('projection');
   const deferredSearch = useDeferredValue(search);
@@ -81,7 +80,10 @@ export function MemberList({
   const rows = filterMembers(season, sorted, deferredSearch, filters);
   const activeFilterCount = offered.filter((key) => filters[key] !== undefined).length;
   const firstId = rows[0]?.id;
-  useEffect(() => list.current?.scrollToTop(), [firstId, rows.length]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [firstId, rows.length],
+  );
 
   const openSortMenu = (): void =>
     openMenu(
@@ -129,12 +131,11 @@ export function MemberList({
         {chips}
       </Row>
       <Column grow role="group" aria-label="Results" aria-busy={deferredSearch !== search}>
-        <FlashList
+        <FlatList
           ref={list}
           data={rows}
           keyExtractor={getIndexKey}
-          drawDistance={120}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           ListEmptyComponent={
