@@ -1,4 +1,5 @@
-import { mean, memoize, range } from 'es-toolkit';
+import { mean, range } from 'es-toolkit';
+import { listPlayedScores } from '../score-distribution';
 import type { Member } from './roster';
 
 /**
@@ -15,29 +16,15 @@ export const COARSE: Lattice = { size: 31, multiplier: 12 };
 /** For the figure that is shown. */
 export const FINE: Lattice = { size: 127, multiplier: 49 };
 
-/** Scores lean right: a huge game is likelier than an equally bad one. */
-const SKEWNESS = 0.5;
-
-/** Equally likely values of mean 0 and variance 1, in rising order. */
-const standardScores = memoize((count: number): number[] => {
-  const values = range(count).map((rank) => {
-    const share = (rank + 0.5) / count;
-    // Tukey's approximation of the normal quantile, then the Cornish-Fisher term for skewness.
-    const normal = 4.91 * (share ** 0.14 - (1 - share) ** 0.14);
-    return normal + (SKEWNESS / 6) * normal ** 2;
-  });
-  const center = mean(values);
-  const spread = Math.sqrt(mean(values.map((value) => (value - center) ** 2))) || 1;
-  return values.map((value) => (value - center) / spread);
-});
-
 /** Equally likely scores whose mean is exactly the player's expectation. Not playing scores 0. */
 export function outcomesOf({ pending, expected }: Member, count: number): number[] {
   if (!pending) return [expected];
-  const games = Math.max(1, Math.round(pending.playProbability * count));
-  const ifPlays = (expected * count) / games;
-  const played = standardScores(games).map((score) => ifPlays + score * pending.stdDevIfPlays);
-  return new Array<number>(count - games).fill(0).concat(played);
+  const playedCount = Math.max(1, Math.round(pending.playProbability * count));
+  const playedMean = (expected * count) / playedCount;
+  const scores = listPlayedScores({ mean: playedMean, stdDev: pending.stdDevIfPlays }, playedCount);
+  const sampleMean = mean(scores);
+  const centeredScores = scores.map((score) => playedMean + (score - sampleMean));
+  return new Array<number>(count - playedCount).fill(0).concat(centeredScores);
 }
 
 /** Equally likely ways for the round to go, each a score for every member. Always the same ones. */

@@ -1,10 +1,11 @@
 import type { SeasonRules } from '../api/league';
 import type { Selection } from '../api/lineups';
+import { roundTo } from '../rounding';
 import { weightOf } from './roles';
 import { membersOf } from './squad';
 
-/** The game's totals carry two decimals. Adding 0 turns a negative zero into zero. */
-export const roundPoints = (points: number): number => Math.round(points * 100) / 100 + 0;
+/** The game's totals carry two decimals. */
+export const roundPoints = (points: number): number => roundTo(points, 2);
 
 export interface BoxScore {
   points: number;

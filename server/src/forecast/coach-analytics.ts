@@ -1,4 +1,5 @@
 import type { CoachAnalytics, Projection } from '@fba/core/api/forecasts';
+import { roundTo } from '@fba/core/rounding';
 import { mean, meanBy, orderBy, partition } from 'es-toolkit';
 import type { CoachedGame } from '../season/clubs';
 import type { StatLine } from '../season/data';
@@ -6,7 +7,6 @@ import type { PlayerState } from './club-states';
 import { findCoachFixture, listBands, predictMargin } from './coaches';
 import type { RosterEntry } from './rosters';
 import type { RoundContext } from './round-context';
-import { roundTo } from './rounding';
 
 const RECENT_GAME_COUNT = 5;
 const ROTATION_MINUTES = 10;

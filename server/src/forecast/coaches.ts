@@ -1,5 +1,6 @@
 import type { CoachAnalytics, Projection } from '@fba/core/api/forecasts';
 import type { SeasonRules } from '@fba/core/api/league';
+import { roundTo } from '@fba/core/rounding';
 import { sortBy, sumBy } from 'es-toolkit';
 import { errorFunction } from 'simple-statistics';
 import { AVERAGE_CLUB, getMarginInput, type ClubRatings } from './club-states';
@@ -9,7 +10,6 @@ import { createBaseProjection, estimatePrice, getVenueLabel, toReasons } from '.
 import { rateDifficulty, rateRisk } from './ratings';
 import type { RosterEntry } from './rosters';
 import { findFixture, NO_FIXTURE, type Fixture, type RoundContext } from './round-context';
-import { roundTo } from './rounding';
 
 type Band = CoachAnalytics['bands'][number];
 

@@ -1,9 +1,9 @@
 import type { DefenseRating } from '@fba/core/api/forecasts';
+import { roundTo } from '@fba/core/rounding';
 import { roundId } from '@fba/core/rules/rounds';
 import { sortBy } from 'es-toolkit';
 import { POSITIONS } from './positions';
 import type { RoundContext } from './round-context';
-import { roundTo } from './rounding';
 
 const GAME_MINUTES = 40;
 

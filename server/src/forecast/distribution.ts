@@ -1,14 +1,15 @@
-import { clamp, range } from 'es-toolkit';
-import { probit } from 'simple-statistics';
+import {
+  getPlayedQuantile,
+  listPlayedScores,
+  type PlayedScoreDistribution,
+} from '@fba/core/score-distribution';
 
 /** The cumulative probabilities that bound the 80% range. */
 export const RANGE = { low: 0.1, high: 0.9 };
 
 /** A player's score: 0 if he doesn't play, and otherwise right-skewed around `mean`. */
-export interface ScoreDistribution {
+export interface ScoreDistribution extends PlayedScoreDistribution {
   playProbability: number;
-  mean: number;
-  stdDev: number;
 }
 
 /** `points` is null for not playing. */
@@ -18,19 +19,6 @@ export interface WeightedScore {
 }
 
 const SAMPLE_COUNT = 40;
-const Z_SCORES = range(SAMPLE_COUNT).map((index) => probit((index + 0.5) / SAMPLE_COUNT));
-/** Below this the skewed score would no longer rise with the z-score. */
-const MIN_Z_SCORE = -2.5;
-
-/**
- * A Cornish-Fisher expansion. A low scorer has little room below his mean, so his skew is
- * larger.
- */
-function getScoreIfPlays({ mean, stdDev }: ScoreDistribution, zScore: number): number {
-  const skew = clamp(0.24 - 0.013 * mean, 0.02, 0.2);
-  const z = Math.max(zScore, MIN_Z_SCORE);
-  return mean + stdDev * (z + skew * (z * z - 1));
-}
 
 export function getStdDev({ playProbability, mean, stdDev }: ScoreDistribution): number {
   return Math.sqrt(playProbability * (stdDev ** 2 + (1 - playProbability) * mean ** 2));
@@ -41,8 +29,8 @@ export function getQuantile(distribution: ScoreDistribution, probability: number
   const { playProbability } = distribution;
   const shareBelow = probability / playProbability;
   const shareAbove = (1 - probability) / playProbability;
-  const negative = shareBelow < 1 ? getScoreIfPlays(distribution, probit(shareBelow)) : 0;
-  const positive = shareAbove < 1 ? getScoreIfPlays(distribution, probit(1 - shareAbove)) : 0;
+  const negative = shareBelow < 1 ? getPlayedQuantile(distribution, shareBelow) : 0;
+  const positive = shareAbove < 1 ? getPlayedQuantile(distribution, 1 - shareAbove) : 0;
   return negative < 0 ? negative : Math.max(positive, 0);
 }
 
@@ -50,9 +38,6 @@ export function getQuantile(distribution: ScoreDistribution, probability: number
 export function listWeightedScores(distribution: ScoreDistribution): WeightedScore[] {
   const { playProbability } = distribution;
   const chance = playProbability / SAMPLE_COUNT;
-  const scores = Z_SCORES.map((zScore) => ({
-    points: getScoreIfPlays(distribution, zScore),
-    chance,
-  }));
+  const scores = listPlayedScores(distribution, SAMPLE_COUNT).map((points) => ({ points, chance }));
   return [...scores, { points: null, chance: 1 - playProbability }];
 }

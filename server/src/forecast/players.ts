@@ -1,5 +1,6 @@
 import type { AbsenceGain, Projection } from '@fba/core/api/forecasts';
 import { surnameOf } from '@fba/core/names';
+import { roundTo } from '@fba/core/rounding';
 import { orderBy } from 'es-toolkit';
 import {
   AVERAGE_CLUB,
@@ -15,7 +16,6 @@ import { createBaseProjection, estimatePrice, getVenueLabel, toReasons } from '.
 import { rateDifficulty, rateRisk } from './ratings';
 import { Rotation } from './rotation';
 import { findFixture, type Fixture, type RoundContext } from './round-context';
-import { roundTo } from './rounding';
 
 /** An absentee is named while under this `missedCount`, given at least these `usualMinutes`. */
 const NOTABLE_ABSENCE = { missedCount: 5, usualMinutes: 10 };

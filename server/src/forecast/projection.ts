@@ -1,5 +1,6 @@
 import type { Projection } from '@fba/core/api/forecasts';
 import type { SeasonRules } from '@fba/core/api/league';
+import { roundTo } from '@fba/core/rounding';
 import { toCredits } from '@fba/core/rules/money';
 import { nextPrice } from '@fba/core/rules/pricing';
 import { roundId } from '@fba/core/rules/rounds';
@@ -9,7 +10,6 @@ import type { WeightedScore } from './distribution';
 import { AVERAGE_DIFFICULTY } from './ratings';
 import type { RosterEntry } from './rosters';
 import type { Fixture, RoundContext } from './round-context';
-import { roundTo } from './rounding';
 import { getAverage } from './season-log';
 
 type EntityType = Projection['entityType'];

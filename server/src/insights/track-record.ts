@@ -1,7 +1,7 @@
 import type { RoundRecord } from '@fba/core/api/forecasts';
+import { roundTo } from '@fba/core/rounding';
 import { orderBy } from 'es-toolkit';
 import { listOutcomes, measureCoverage, measureErrors, type Outcome } from '../forecast/outcomes';
-import { roundTo } from '../forecast/rounding';
 import { createSeasonLog } from '../forecast/season-log';
 import type { RoundRow, SeasonData } from '../season/data';
 import type { StoredForecast } from '../season/load';
