@@ -1,11 +1,14 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { retry } from 'es-toolkit';
 
 /** Expo's command line, in the dev project, asking nothing of the internet or the terminal. */
 export function runExpo(args: string[], env: Record<string, string> = {}): ChildProcess {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  return spawn(process.execPath, [cli, ...args], {
+  // Metro's default is a single worker on two cores.
+  const maxWorkers = String(Math.min(availableParallelism(), 8));
+  return spawn(process.execPath, [cli, ...args, '--max-workers', maxWorkers], {
     cwd: new URL('..', import.meta.url),
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
