@@ -8,7 +8,7 @@ import { toTenths } from './money';
 import { DRAFT_LIMITS, TIER_NAMES } from './plans';
 import { hasStarted, openRound } from './rounds';
 import { sameSelection } from './squad';
-import { fieldedTeams, standingAt } from './timeline';
+import { getStanding } from './timeline';
 
 export type Edit =
   { type: 'save'; lineup: SavedLineup } | { type: 'delete'; id: string; updatedAt: string };
@@ -105,7 +105,7 @@ function refuseSave(context: EditContext, lineup: SavedLineup): Refusal | undefi
   const writes = [stored?.updatedAt, rival?.updatedAt, context.deletedAt];
   if (writes.some((time) => isBefore(lineup.updatedAt, time))) return OVERTAKEN;
 
-  const standing = standingAt(almanac, fieldedTeams(almanac, lineups, now), round.number);
+  const standing = getStanding(almanac, lineups, now, round.number);
   if (lineup.kind === 'fielded') return refuseInvalid(withEnteredBank(standing, lineup), lineup);
   const full = stored ? undefined : refuseNewDraft(context, round.id);
   return full ?? refuseDraft(standing, lineup, stored);

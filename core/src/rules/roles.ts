@@ -53,11 +53,12 @@ export function bestRoles(rules: SeasonRules, players: readonly RatedPlayer[]): 
   const { bench } = rules;
   if (!bench) return { ...unbenched, sixthManId: null };
 
+  const formations = bench.formations.map(parseFormation);
   const bestLedBy = (captains: RatedPlayer[]): Roles | undefined => {
     let best: { roles: Roles; value: number } | undefined;
     for (const captain of captains) {
-      for (const name of bench.formations) {
-        const open = parseFormation(name);
+      for (const formation of formations) {
+        const open = { ...formation };
         if (open[captain.position]-- < 1) continue;
         const [sixthMan, ...benched] = ranked.filter(
           (player) => player !== captain && open[player.position]-- < 1,

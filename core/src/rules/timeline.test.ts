@@ -8,7 +8,7 @@ import {
   NO_BENCH_RULES,
   SELECTION,
 } from './test/fixtures';
-import { budgetAfter, fieldedTeams, standingAt } from './timeline';
+import { budgetAfter, fieldedTeams, getStanding } from './timeline';
 
 const almanac = createTestAlmanac({
   members: {
@@ -19,8 +19,8 @@ const almanac = createTestAlmanac({
 });
 const BEFORE_ROUND_3 = getDeadline(3) - 1;
 
-const getStanding = (seasonAlmanac, lineups, round) =>
-  standingAt(seasonAlmanac, fieldedTeams(seasonAlmanac, lineups, getDeadline(round) - 1), round);
+const getStandingBeforeDeadline = (seasonAlmanac, lineups, round) =>
+  getStanding(seasonAlmanac, lineups, getDeadline(round) - 1, round);
 
 describe('the team of each round', () => {
   const lockedDraft = createDraft('draft', { state: 'locked' });
@@ -76,14 +76,14 @@ describe('the bank, in tenths, in rounds 1 and 2', () => {
 
 describe('the budget', () => {
   test('is the cap until a team has been fielded in an earlier round', () => {
-    expect(getStanding(almanac, [createRecord(2)], 2)).toMatchObject({
+    expect(getStandingBeforeDeadline(almanac, [createRecord(2)], 2)).toMatchObject({
       budget: 1000,
       previous: null,
     });
   });
 
   test('is the bank plus the current prices of the last team', () => {
-    expect(getStanding(almanac, [createRecord(1)], 3).budget).toBe(1012);
+    expect(getStandingBeforeDeadline(almanac, [createRecord(1)], 3).budget).toBe(1012);
   });
 
   test('after a round uses the next round’s prices', () => {
@@ -102,7 +102,11 @@ describe('the budget', () => {
         g2: { prices: [7.8] },
         g5: { prices: [price] },
       };
-      const standing = getStanding(createTestAlmanac({ members }), [createRecord(2)], 3);
+      const standing = getStandingBeforeDeadline(
+        createTestAlmanac({ members }),
+        [createRecord(2)],
+        3,
+      );
       const violations = brokenRules(standing, applyTrades({ g1: 'g5' }));
       expect(violations.map(({ code }) => code)).toEqual(expected);
     },
@@ -110,7 +114,11 @@ describe('the budget', () => {
 
   test('allows an unchanged team worth 112.4 with nothing in the bank', () => {
     const members = { g1: { prices: [9, 15, 21.4] } };
-    const standing = getStanding(createTestAlmanac({ members }), [createRecord(1)], 3);
+    const standing = getStandingBeforeDeadline(
+      createTestAlmanac({ members }),
+      [createRecord(1)],
+      3,
+    );
     expect(standing.budget).toBe(1124);
     expect(brokenRules(standing, SELECTION)).toEqual([]);
   });
@@ -120,7 +128,11 @@ test('after eight trades in an unlimited round, the usual limit counts from the 
   const rules = { ...NO_BENCH_RULES, unlimitedTradeRounds: [3] };
   const playerIds = ['g1', 'g6', 'g7', 'g8', 'f5', 'f6', 'f7', 'f8', 'c1', 'c3'];
   const draft = createDraft('draft', { playerIds, state: 'locked' });
-  const standing = getStanding(createTestAlmanac({ rules }), [createRecord(2), draft], 4);
+  const standing = getStandingBeforeDeadline(
+    createTestAlmanac({ rules }),
+    [createRecord(2), draft],
+    4,
+  );
   expect(brokenTradeLimit(standing, draft)).toBeUndefined();
   expect(brokenTradeLimit(standing, SELECTION).message).toMatch(
     '8 trades, and this round allows 5',

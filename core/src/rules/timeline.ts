@@ -6,18 +6,21 @@ import { toTenths } from './money';
 import { hasStarted } from './rounds';
 import { lineupPoints } from './scoring';
 
-export interface FieldedTeam {
+interface UnscoredTeam {
   round: Round;
   source: 'recorded' | 'locked' | 'carried';
   /** The recorded team or locked draft that was played; for `carried`, an earlier round's. */
   lineup: SavedLineup;
   /** Credits left, in tenths. */
   bank: number;
+}
+
+export interface FieldedTeam extends UnscoredTeam {
   /** Null until the round is processed. */
   points: number | null;
 }
 
-function standingAfter(almanac: Almanac, last: FieldedTeam | undefined, round: number): Standing {
+function standingAfter(almanac: Almanac, last: UnscoredTeam | undefined, round: number): Standing {
   const rules = almanac.league.season;
   const market = almanac.market(round);
   const budget = last ? last.bank + costOf(market, last.lineup) : toTenths(rules.budgetCap);
@@ -31,11 +34,11 @@ function standingAfter(almanac: Almanac, last: FieldedTeam | undefined, round: n
  * It is worked out on every read and never stored. So a deadline needs no running server, and a
  * corrected team, price or score reaches every later round at once.
  */
-export function fieldedTeams(
+function listUnscoredTeams(
   almanac: Almanac,
   lineups: readonly SavedLineup[],
   now: number,
-): FieldedTeam[] {
+): UnscoredTeam[] {
   const recorded = new Map<string, SavedLineup>();
   const locked = new Map<string, SavedLineup>();
   for (const lineup of lineups) {
@@ -43,7 +46,7 @@ export function fieldedTeams(
     else if (lineup.state === 'locked') locked.set(lineup.roundId, lineup);
   }
 
-  const teams: FieldedTeam[] = [];
+  const teams: UnscoredTeam[] = [];
   for (const round of almanac.league.rounds) {
     const last = teams.at(-1);
     const record = recorded.get(round.id);
@@ -59,23 +62,42 @@ export function fieldedTeams(
         record?.bank === undefined
           ? Math.max(0, creditsLeft(standing, lineup))
           : toTenths(record.bank),
-      points:
-        round.state === 'processed'
-          ? lineupPoints(standing.rules, lineup, (id) => almanac.score(id, round.number))
-          : null,
     });
   }
   return teams;
 }
 
+/** The team of each round, with its points. */
+export function fieldedTeams(
+  almanac: Almanac,
+  lineups: readonly SavedLineup[],
+  now: number,
+): FieldedTeam[] {
+  return listUnscoredTeams(almanac, lineups, now).map(({ round, source, lineup, bank }) => {
+    const points =
+      round.state === 'processed'
+        ? lineupPoints(almanac.league.season, lineup, (id) => almanac.score(id, round.number))
+        : null;
+    return { round, source, lineup, bank, points };
+  });
+}
+
 /** The budget, market and previous team with which a manager enters a round. */
 export function standingAt(
   almanac: Almanac,
-  teams: readonly FieldedTeam[],
+  teams: readonly UnscoredTeam[],
   round: number,
 ): Standing {
   return standingAfter(almanac, teams.filter((team) => team.round.number < round).at(-1), round);
 }
+
+/** `standingAt` for a manager's saved `lineups`. It scores no round. */
+export const getStanding = (
+  almanac: Almanac,
+  lineups: readonly SavedLineup[],
+  now: number,
+  round: number,
+): Standing => standingAt(almanac, listUnscoredTeams(almanac, lineups, now), round);
 
 /** In tenths: the team's credits left, plus its prices once its round has moved them. */
 export const budgetAfter = (almanac: Almanac, team: FieldedTeam): number =>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Tier } from '@fba/core/api/fields';
 import type { SavedLineup } from '@fba/core/api/lineups';
 import { hasStarted } from '@fba/core/rules/rounds';
-import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
+import { getStanding } from '@fba/core/rules/timeline';
 import type { Database } from '@fba/server/db/connection';
 import { loadSavedLineups } from '@fba/server/db/saved-lineups';
 import { accountOf, publishUser } from '@fba/server/db/users';
@@ -35,7 +35,7 @@ export async function seedManager(db: Database, tier: Tier, now: number): Promis
   await grant(db, manager.email, tier, PLAN_DAYS, now);
   const chance = createChance(manager.seed);
   for (const round of league.rounds.filter((one) => hasStarted(one, now))) {
-    const standing = standingAt(almanac, fieldedTeams(almanac, saved, now), round.number);
+    const standing = getStanding(almanac, saved, now, round.number);
     const team = pickTeam(snapshot, standing, manager, chance);
     if (!team) continue;
     const lineup: SavedLineup = {

@@ -1,11 +1,16 @@
 import type { User } from '@fba/core/api/accounts';
 import type { Squad } from '@fba/core/api/lineups';
-import type { OptimizerRequest, optimizerRoutes } from '@fba/core/api/optimizer';
+import type {
+  OptimizerExtras,
+  OptimizerRequest,
+  OptimizerResult,
+  optimizerRoutes,
+} from '@fba/core/api/optimizer';
 import { Refused } from '@fba/core/api/refusals';
 import { byEntity } from '@fba/core/rules/outlook';
 import { openRound, projectionsPending } from '@fba/core/rules/rounds';
 import { membersOf } from '@fba/core/rules/squad';
-import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
+import { getStanding } from '@fba/core/rules/timeline';
 import { range, xor } from 'es-toolkit';
 import { loadSavedLineups } from '../db/saved-lineups';
 import type { Handlers } from '../http/handlers';
@@ -13,6 +18,7 @@ import type { Context } from '../services';
 import { createPool } from './pool';
 import { getLineups, pose } from './pose';
 import { resultOf, type Run } from './result';
+import { createRunQueue } from './run-queue';
 
 const ALTERNATIVES = 3;
 
@@ -44,7 +50,7 @@ async function prepare(
   if (!forecasted) throw new Refused('projections-pending', projectionsPending(round.number));
 
   const situation = {
-    standing: standingAt(almanac, fieldedTeams(almanac, saved, at), round.number),
+    standing: getStanding(almanac, saved, at, round.number),
     projections: await once(`by entity ${round.number}`, () => byEntity(forecasted.projections)),
     gameDays: round.gameDays,
   };
@@ -58,56 +64,70 @@ async function prepare(
 
 export function startOptimizer(context: Context): Optimizer {
   const pool = createPool();
+  const enqueueRun = createRunQueue();
 
-  const handlers: Optimizer['handlers'] = {
-    async runOptimizer({ session: { user }, input }) {
-      const run = await prepare(context, user, input);
-      const { problem, baseLineupId } = run;
-      const { maxChanges } = problem;
-      const [solution] = await pool.run({ problem, variants: [{ maxChanges, count: 1 }] });
-      const result = resultOf(run, getLineups(solution!)[0], maxChanges);
-      await context.db
-        .insertInto('optimizerRuns')
-        .values({
-          userId: user.id,
-          baseLineupId,
-          objective: input.objective,
-          forceIn: input.forceIn,
-          forceOut: input.forceOut,
-          maxChanges,
-          resultLineup: JSON.stringify(result.resultLineup),
-          createdAt: new Date(context.now()),
-        })
-        .execute();
-      return result;
-    },
+  async function findResult(
+    user: User,
+    request: OptimizerRequest,
+    signal: AbortSignal,
+  ): Promise<OptimizerResult> {
+    const run = await prepare(context, user, request);
+    const { problem, baseLineupId } = run;
+    const { maxChanges } = problem;
+    const [solution] = await pool.run({ problem, variants: [{ maxChanges, count: 1 }] }, signal);
+    const result = resultOf(run, getLineups(solution!)[0], maxChanges);
+    await context.db
+      .insertInto('optimizerRuns')
+      .values({
+        userId: user.id,
+        baseLineupId,
+        objective: request.objective,
+        forceIn: request.forceIn,
+        forceOut: request.forceOut,
+        maxChanges,
+        resultLineup: JSON.stringify(result.resultLineup),
+        createdAt: new Date(context.now()),
+      })
+      .execute();
+    return result;
+  }
 
-    async optimizerExtras({ session: { user }, input }) {
-      const run = await prepare(context, user, input);
-      const { problem, planLimit, base } = run;
-      const { maxChanges } = problem;
-      const limits = range(1, Math.min(planLimit, membersOf(base).length) + 1);
-      // Among lineups that tie in every respect, a longer ranking may put another first.
-      const [own, ranking, ...stepped] = await pool.run({
-        problem,
-        variants: [
-          { maxChanges, count: 1 },
-          { maxChanges, count: ALTERNATIVES + 1 },
-          ...limits.map((limit) => ({ maxChanges: limit, count: 1 })),
-        ],
-      });
-      const [best] = getLineups(own!);
-      return {
-        byTrades: stepped.flatMap((solution, index) =>
-          'lineups' in solution ? resultOf(run, solution.lineups[0], limits[index]!) : [],
-        ),
-        alternatives: getLineups(ranking!)
-          .filter((lineup) => !sameMembers(lineup, best))
-          .slice(0, ALTERNATIVES)
-          .map((lineup) => resultOf(run, lineup, maxChanges)),
-      };
+  async function findExtras(
+    user: User,
+    request: OptimizerRequest,
+    signal: AbortSignal,
+  ): Promise<OptimizerExtras> {
+    const run = await prepare(context, user, request);
+    const { problem, planLimit, base } = run;
+    const { maxChanges } = problem;
+    const limits = range(1, Math.min(planLimit, membersOf(base).length) + 1);
+    // Among lineups that tie in every respect, a longer ranking may put another first.
+    const variants = [
+      { maxChanges, count: 1 },
+      { maxChanges, count: ALTERNATIVES + 1 },
+      ...limits.map((limit) => ({ maxChanges: limit, count: 1 })),
+    ];
+    const [own, ranking, ...stepped] = await pool.run({ problem, variants }, signal);
+    const [best] = getLineups(own!);
+    return {
+      byTrades: stepped.flatMap((solution, index) =>
+        'lineups' in solution ? resultOf(run, solution.lineups[0], limits[index]!) : [],
+      ),
+      alternatives: getLineups(ranking!)
+        .filter((lineup) => !sameMembers(lineup, best))
+        .slice(0, ALTERNATIVES)
+        .map((lineup) => resultOf(run, lineup, maxChanges)),
+    };
+  }
+
+  return {
+    handlers: {
+      runOptimizer: ({ session, input }) =>
+        enqueueRun((signal) => findResult(session.user, input, signal)),
+      optimizerExtras: ({ session, input }) =>
+        enqueueRun((signal) => findExtras(session.user, input, signal)),
     },
+    warmUp: async () => void pool.start(),
+    close: pool.close,
   };
-
-  return { handlers, warmUp: async () => void pool.start(), close: pool.close };
 }

@@ -1,10 +1,13 @@
+import { Piscina } from 'piscina';
 import { startTestServer } from '../../test/harness';
 import { refusal } from '../../test/refusal';
 
-// The real pool with one thread and one job. Each test aborts the job's timeout signal itself.
-jest.mock('./pool', () => ({
-  createPool: () =>
-    jest.requireActual('./pool').createPool({ threads: 1, jobs: 1, milliseconds: 60_000 }),
+// The real queue with room for one run. Each test aborts the run's timeout signal itself.
+jest.mock('./run-queue', () => ({
+  createRunQueue: () =>
+    jest
+      .requireActual('./run-queue')
+      .createRunQueue({ maxActiveCount: 1, maxTotalCount: 1, timeoutMs: 60_000 }),
 }));
 
 // Real worker threads, running a worker that never finishes a `consistency` job.
@@ -38,10 +41,11 @@ afterAll(() => server.close());
 beforeEach(async () => {
   session = await server.signIn('ultra');
   timeoutController = new AbortController();
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
   await new Promise<void>((onJobSubmitted) => {
-    jest.spyOn(AbortSignal, 'timeout').mockImplementationOnce(() => {
+    jest.spyOn(Piscina.prototype, 'run').mockImplementationOnce(function (job, options) {
       onJobSubmitted();
-      return timeoutController.signal;
+      return this.run(job, options);
     });
     blockedResponse = runOptimizer('consistency');
   });

@@ -2,7 +2,7 @@ import type { SavedLineup, Selection } from '@fba/core/api/lineups';
 import type { Almanac } from '@fba/core/rules/almanac';
 import { brokenRules, brokenTradeLimit } from '@fba/core/rules/lineup';
 import { lineupPoints } from '@fba/core/rules/scoring';
-import { fieldedTeams, standingAt } from '@fba/core/rules/timeline';
+import { getStanding } from '@fba/core/rules/timeline';
 import type { Eve } from './eve';
 import type { Manager } from './managers';
 
@@ -26,8 +26,7 @@ export function playRounds(
   const recorded: SavedLineup[] = [];
   return eves.map((eve) => {
     const { id: roundId, number, deadline, gameDays } = eve.round;
-    const before = fieldedTeams(almanac, recorded, Date.parse(deadline));
-    const standing = standingAt(almanac, before, number);
+    const standing = getStanding(almanac, recorded, Date.parse(deadline), number);
     const { picked, fielded, plannedGain } = manager.pick(standing, eve);
 
     let team = fielded;
