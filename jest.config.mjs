@@ -1,11 +1,19 @@
 import { availableParallelism } from 'node:os';
 
-const SWC = [
+const react = { runtime: 'automatic' };
+const SWC = ['@swc/jest', { module: { type: 'commonjs' }, jsc: { transform: { react } } }];
+const SWC_FLOW = [
   '@swc/jest',
-  { module: { type: 'commonjs' }, jsc: { transform: { react: { runtime: 'automatic' } } } },
+  {
+    module: { type: 'commonjs' },
+    jsc: {
+      parser: { syntax: 'flow', jsx: true, all: true, components: true, enums: true },
+      transform: { react, useDefineForClassFields: false },
+    },
+  },
 ];
 const ES_ONLY_PACKAGES = 'jose|uuid|arktype|arkregex|@ark|d3-[a-z-]+|internmap';
-/** These need neither Flow support nor a Babel plugin, and swc compiles them many times faster. */
+/** These need no Babel plugin, and swc compiles them many times faster. */
 const SWC_NATIVE_PACKAGES = [
   ES_ONLY_PACKAGES,
   '@react-navigation|standard-navigation',
@@ -33,6 +41,7 @@ const createNativeProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/app/test/native/timers.ts'],
   transform: {
     [`/node_modules/(${SWC_NATIVE_PACKAGES})/.*\\.m?[jt]sx?$`]: SWC,
+    '/node_modules/@?react-native/.*\\.js$': SWC_FLOW,
     '\\.[jt]sx?$': [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },

@@ -1,10 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { File } from 'expo-file-system';
 import { getLinkingURL } from 'expo-linking';
-import { AppRegistry, Platform, Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 const { NativeModulesProxy } = jest.requireMock('expo-modules-core');
 
@@ -39,10 +40,8 @@ beforeAll(async () => {
   expect(serverProcess.exitCode).toBeNull();
   process.env.EXPO_PUBLIC_API_URL = server.apiUrl;
   process.env.EXPO_PUBLIC_SENTRY_DSN = server.sentryDsn;
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
-  const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
-  App = getComponent();
+  [App] = registerRootComponent.mock.lastCall;
 }, 300_000);
 
 afterAll(async () => {

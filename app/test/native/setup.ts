@@ -46,7 +46,11 @@ jest.mock('expo-iap', () => ({
   purchaseUpdatedListener: () => ({ remove() {} }),
 }));
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
 
 const keychain = new Map();
 Object.assign(jest.requireMock('expo-modules-core').NativeModulesProxy, {
