@@ -4,7 +4,7 @@ import { ChevronRight, type Icon } from './icons';
 import { Column } from './layout';
 import { Text } from './text';
 import { radius, space, themedStyles, useTheme, type Tone } from './theme';
-import { Touch } from './touch';
+import { Touch, usePressHandler } from './touch';
 
 const useStyles = themedStyles((theme) => ({
   button: {
@@ -53,12 +53,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const color = useTheme()[TONES[kind]];
+  const handlePress = usePressHandler(onPress);
   return (
     <Touch
       aria-label={spoken}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, styles[kind], grow && styles.grow]}
     >
       {busy ? (
@@ -82,8 +83,9 @@ export function IconButton({
 }: Required<Action> & { tone?: Tone; disabled?: boolean }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const handlePress = usePressHandler(onPress);
   return (
-    <Touch aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.icon}>
+    <Touch aria-label={label} disabled={disabled} onPress={handlePress} style={styles.icon}>
       <Glyph size={22} color={theme[tone]} />
     </Touch>
   );
@@ -99,8 +101,9 @@ export function MenuItem({
 }: Action & { note?: string; tone?: Tone }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const handlePress = usePressHandler(onPress);
   return (
-    <Touch onPress={() => onPress()} style={styles.item}>
+    <Touch onPress={handlePress} style={styles.item}>
       {Glyph && <Glyph size={20} color={theme[tone === 'text' ? 'quiet' : tone]} />}
       <Column grow>
         <Text kind="strong" tone={tone}>

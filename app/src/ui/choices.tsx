@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { Action } from './button';
 import { Column } from './layout';
 import { Text } from './text';
 import { faded, radius, space, themedStyles, useTheme } from './theme';
-import { Touch } from './touch';
+import { Touch, usePressHandler } from './touch';
 
 const useStyles = themedStyles((theme) => ({
   segments: {
@@ -14,6 +15,7 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: space.xs,
   },
   segment: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  singleWord: { flexShrink: 0 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -52,6 +54,34 @@ const useStyles = themedStyles((theme) => ({
   thumbOn: { backgroundColor: theme.onFill },
 }));
 
+function Segment<Value extends string>({
+  label,
+  value,
+  selected,
+  onSelect,
+}: {
+  label: string;
+  value: Value;
+  selected: boolean;
+  onSelect: (value: Value) => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touch
+      role="radio"
+      aria-checked={selected}
+      onPress={() => onSelect(value)}
+      style={[styles.segment, !label.includes(' ') && styles.singleWord]}
+    >
+      <View style={[styles.face, selected && styles.chosen]}>
+        <Text kind="label" center maxFontSizeMultiplier={1.2} tone={selected ? 'text' : 'quiet'}>
+          {label}
+        </Text>
+      </View>
+    </Touch>
+  );
+}
+
 interface SegmentedProps<Value extends string> {
   label: string;
   options: Record<Value, string>;
@@ -66,27 +96,17 @@ export function Segmented<Value extends string>({
   onChange,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
+  const handleSelect = useLatestCallback(onChange);
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {(Object.keys(options) as Value[]).map((option) => (
-        <Touch
+        <Segment
           key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, !options[option].includes(' ') && { flexShrink: 0 }]}
-        >
-          <View style={[styles.face, option === value && styles.chosen]}>
-            <Text
-              kind="label"
-              center
-              maxFontSizeMultiplier={1.2}
-              tone={option === value ? 'text' : 'quiet'}
-            >
-              {options[option]}
-            </Text>
-          </View>
-        </Touch>
+          label={options[option]}
+          value={option}
+          selected={option === value}
+          onSelect={handleSelect}
+        />
       ))}
     </View>
   );
@@ -103,12 +123,13 @@ export function Chip({
   const styles = useStyles();
   const theme = useTheme();
   const tone = on ? 'accent' : 'text';
+  const handlePress = usePressHandler(onPress);
   return (
     <Touch
       role={on === undefined ? 'button' : 'checkbox'}
       aria-checked={on}
       aria-label={spoken}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.chipTarget}
     >
       <View style={[styles.chip, on && styles.chipOn]}>

@@ -1,16 +1,31 @@
 import { selectionOn } from '@fba/core/rules/board';
 import { creditsLeft } from '@fba/core/rules/lineup';
-import { toCredits } from '@fba/core/rules/money';
 import { expectedPoints, type Projections } from '@fba/core/rules/outlook';
 import { tradesAllowed, tradesUsed } from '@fba/core/rules/trades';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Premium } from '../../data/forecasts';
+import { CreditsLeftStat } from '../../parts/credits-left-stat';
 import { ExpectedStat } from '../../parts/expected-stat';
 import type { Work } from '../../parts/plan';
 import { Meter } from '../../ui/charts/bars';
 import { Stat } from '../../ui/figures';
-import { figure } from '../../ui/format';
 import { Card, Row } from '../../ui/layout';
+
+const TradeMeter = memo(function TradeMeter({
+  used,
+  allowed,
+}: {
+  used: number;
+  allowed: number;
+}): ReactElement {
+  return (
+    <Row gap="xs">
+      {Array.from({ length: allowed }, (_, index) => (
+        <Meter key={index} value={index < used ? 1 : 0} tone={used > allowed ? 'bad' : 'accent'} />
+      ))}
+    </Row>
+  );
+});
 
 export function BudgetBar({
   work: { standing, board },
@@ -21,7 +36,6 @@ export function BudgetBar({
 }): ReactElement {
   const { rules, previous, round } = standing;
   const selection = selectionOn(board);
-  const left = creditsLeft(standing, selection);
   const used = tradesUsed(previous, selection);
   const allowed = tradesAllowed(rules, round);
   const limited = previous !== null && !rules.unlimitedTradeRounds.includes(round);
@@ -30,11 +44,7 @@ export function BudgetBar({
   return (
     <Card>
       <Row spread wrap>
-        <Stat
-          label="Credits left"
-          value={figure(toCredits(left))}
-          tone={left < 0 ? 'bad' : 'text'}
-        />
+        <CreditsLeftStat tenths={creditsLeft(standing, selection)} />
         <Stat
           label="Trades"
           value={limited ? `${used} of ${allowed}` : previous ? `${used} of ∞` : 'No limit'}
@@ -42,17 +52,7 @@ export function BudgetBar({
         />
         <ExpectedStat projections={projections} selection={selection} against={kept} />
       </Row>
-      {limited && (
-        <Row gap="xs">
-          {Array.from({ length: allowed }, (_, trade) => (
-            <Meter
-              key={trade}
-              value={trade < used ? 1 : 0}
-              tone={used > allowed ? 'bad' : 'accent'}
-            />
-          ))}
-        </Row>
-      )}
+      {limited && <TradeMeter used={used} allowed={allowed} />}
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import { formationOf, selectionOn, withFormation, type Board } from '@fba/core/r
 import { brokenRules, type BrokenRule } from '@fba/core/rules/lineup';
 import type { Projections } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
-import useLatestCallback from 'use-latest-callback';
 import { useNavigator } from '../../navigation/routes';
 import { Court } from '../../parts/court/court';
 import { planningFigures } from '../../parts/court/planning-figures';
@@ -54,9 +53,6 @@ export function Editor({ work, projections, recording }: Props): ReactElement {
   const navigator = useNavigator();
   const { board, round, standing, setBoard } = work;
   const formations = standing.rules.bench?.formations;
-  const setFormation = useLatestCallback((formation: string) =>
-    setBoard(withFormation(board, formation)),
-  );
   return (
     <>
       <Court
@@ -73,7 +69,7 @@ export function Editor({ work, projections, recording }: Props): ReactElement {
           label="Formation"
           options={Object.fromEntries(formations.map((name) => [name, name]))}
           value={formationOf(board)}
-          onChange={setFormation}
+          onChange={(formation) => setBoard(withFormation(board, formation))}
         />
       )}
       <Text kind="note" center>

@@ -1,15 +1,15 @@
 import { selectionOn } from '@fba/core/rules/board';
 import { costOf, creditsLeft } from '@fba/core/rules/lineup';
-import { formatTenths, toCredits } from '@fba/core/rules/money';
+import { formatTenths } from '@fba/core/rules/money';
 import type { ReactElement } from 'react';
 import { showTab, type ScreenProps } from '../../navigation/routes';
+import { CreditsLeftStat } from '../../parts/credits-left-stat';
 import { askForCredits, ENTER_CREDITS } from '../../parts/credits-sheet';
 import { Missing } from '../../parts/missing';
 import { useSaving } from '../../parts/saving';
 import { Screen } from '../../parts/screen';
 import { Button } from '../../ui/button';
 import { Stat } from '../../ui/figures';
-import { figure } from '../../ui/format';
 import { Wallet } from '../../ui/icons';
 import { Card, Row } from '../../ui/layout';
 import { tell, tellFailure } from '../../ui/toasts';
@@ -60,11 +60,7 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
     >
       <Card>
         <Row spread wrap>
-          <Stat
-            label="Credits left"
-            value={figure(toCredits(left))}
-            tone={left < 0 ? 'bad' : 'text'}
-          />
+          <CreditsLeftStat tenths={left} />
           <Stat label="Team cost" value={formatTenths(costOf(standing.market, selection))} />
           <Stat
             label="Picked"

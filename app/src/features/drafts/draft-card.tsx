@@ -2,7 +2,7 @@ import type { Round } from '@fba/core/api/league';
 import type { SavedLineup } from '@fba/core/api/lineups';
 import { formatCount } from '@fba/core/format-count';
 import { costOf, creditsLeft } from '@fba/core/rules/lineup';
-import { formatTenths, toCredits } from '@fba/core/rules/money';
+import { formatTenths } from '@fba/core/rules/money';
 import { tradesBetween } from '@fba/core/rules/trades';
 import type { ReactElement } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
@@ -11,12 +11,12 @@ import { useIsUnsent, useLineups } from '../../data/lineups';
 import { useSeason } from '../../data/season';
 import { useNavigator } from '../../navigation/routes';
 import { DraftWarnings } from '../../parts/concerns';
+import { CreditsLeftStat } from '../../parts/credits-left-stat';
 import { ExpectedStat } from '../../parts/expected-stat';
 import { dotted, shortNameOf } from '../../parts/words';
 import { Button, IconButton } from '../../ui/button';
 import { Chip } from '../../ui/choices';
 import { Pill, Stat } from '../../ui/figures';
-import { figure } from '../../ui/format';
 import { GripVertical, Lock } from '../../ui/icons';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -56,12 +56,11 @@ export function DraftState({ draft }: Pick<Props, 'draft'>): ReactElement {
 
 export function DraftFigures({ round, draft }: Props): ReactElement {
   const standing = useLineups().standing(round);
-  const left = creditsLeft(standing, draft);
   return (
     <Row spread wrap>
       <ExpectedStat projections={useProjections(round.number)} selection={draft} />
       <Stat label="Cost" value={formatTenths(costOf(standing.market, draft))} />
-      <Stat label="Credits left" value={figure(toCredits(left))} tone={left < 0 ? 'bad' : 'text'} />
+      <CreditsLeftStat tenths={creditsLeft(standing, draft)} />
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { planGameDays } from '@fba/core/game-day/plan';
 import type { Market } from '@fba/core/rules/almanac';
 import type { Projections } from '@fba/core/rules/outlook';
 import { tradesBetween } from '@fba/core/rules/trades';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSeason } from '../../data/season';
 import { shortNameOf } from '../../parts/words';
@@ -32,7 +32,11 @@ interface LadderProps {
   onChoose: (maxChanges: number) => void;
 }
 
-export function TradeLadder({ steps, chosen, onChoose }: LadderProps): ReactElement | null {
+export const TradeLadder = memo(function TradeLadder({
+  steps,
+  chosen,
+  onChoose,
+}: LadderProps): ReactElement | null {
   const styles = useStyles();
   if (steps.length < 2) return null;
   const most = Math.max(1, ...steps.map(gainOf));
@@ -65,7 +69,7 @@ export function TradeLadder({ steps, chosen, onChoose }: LadderProps): ReactElem
       </Row>
     </Card>
   );
-}
+});
 
 interface AlternativesProps {
   market: Market;

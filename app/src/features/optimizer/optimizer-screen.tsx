@@ -4,6 +4,7 @@ import { selectionOn } from '@fba/core/rules/board';
 import { optimizerLimits } from '@fba/core/rules/plans';
 import { tradesAllowed } from '@fba/core/rules/trades';
 import { useMemo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { isFinal, Unreachable } from '../../data/client';
 import { useProjections } from '../../data/forecasts';
 import { useOnline, useRuntime, useTier } from '../../data/runtime-context';
@@ -82,6 +83,8 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
     setChosen(0);
   };
 
+  const setMaxChanges = useLatestCallback((maxChanges: number) => updateRequest({ maxChanges }));
+
   const { run, extras } = useOptimizerRun(request);
   const stale = run.isPlaceholderData;
   const bestResult = run.error ? undefined : run.data;
@@ -144,7 +147,7 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
             <TradeLadder
               steps={extras.data?.byTrades ?? []}
               chosen={result.maxChanges}
-              onChoose={(maxChanges) => updateRequest({ maxChanges })}
+              onChoose={setMaxChanges}
             />
             {projections && (
               <GameDayPlan
