@@ -48,6 +48,10 @@ function describe(subscription: Subscription, period: Period, now: number): obje
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${period.finished ? 'ACKNOWLEDGED' : 'PENDING'}`,
     linkedPurchaseToken: period.linkedToken,
     externalAccountIdentifiers: { obfuscatedExternalAccountId: period.accountId },
+    outOfAppPurchaseContext:
+      period.expiredToken && !period.finished
+        ? { expiredPurchaseToken: period.expiredToken }
+        : undefined,
     lineItems: [
       {
         productId: period.productId,
@@ -104,6 +108,8 @@ export function serveGooglePlay(
           const period = periods.findLast(({ token }) => token === params.token);
           if (!period) continue;
           if (method === 'GET') return describe(subscription, period, now());
+          if (period.acknowledgeErrorStatus)
+            return reply.code(period.acknowledgeErrorStatus).send();
           period.finished = true;
           return reply.code(204).send();
         }

@@ -99,7 +99,7 @@ export function createStores({ subscriptions, storefronts, courier, now, stamp }
     const { current } = known;
     known.renewsAs = productId;
     if (!isRunning(known)) {
-      begin(known, period);
+      begin(known, { ...period, expiredToken: accountId ? undefined : current.token });
       return [known, 'bought'];
     }
     const linked = { token: period.token, linkedToken: current.token, finished: false };

@@ -7,6 +7,8 @@ export interface Period {
   /** Google Play's: a renewal keeps the token, and a plan change links a new one to the old. */
   token: string;
   linkedToken?: string;
+  /** Set on a resubscription made in the Play Store, which names no account. */
+  expiredToken?: string;
   accountId: string | undefined;
   productId: ProductId;
   start: number;
@@ -15,6 +17,8 @@ export interface Period {
   refundedAt?: number;
   /** Makes Google Play report this state, such as ON_HOLD. */
   playState?: string;
+  /** Makes Google Play fail each acknowledgement with this HTTP status. */
+  acknowledgeErrorStatus?: number;
   /** The app has finished it, or the server has acknowledged it. */
   finished: boolean;
 }

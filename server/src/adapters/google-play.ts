@@ -48,6 +48,8 @@ const Subscription = v.object({
   acknowledgementState: v.optional(v.string()),
   startTime: v.optional(Time),
   linkedPurchaseToken: v.optional(v.string()),
+  /** A resubscription in the Play Store has only this link to its account, until acknowledged. */
+  outOfAppPurchaseContext: v.optional(v.object({ expiredPurchaseToken: v.optional(v.string()) })),
   externalAccountIdentifiers: v.optional(
     v.object({ obfuscatedExternalAccountId: v.optional(v.string()) }),
   ),
@@ -88,13 +90,16 @@ function purchaseOf(token: string, found: Subscription, statedAt: Date): Purchas
   const productId = knownProduct(item?.productId);
   if (state.startsWith('PENDING') || !productId || !item?.expiryTime || !startTime) return;
   const cutShort = !WITH_ACCESS.includes(state) && item.expiryTime > statedAt;
-  const renews = lineItems.some(({ autoRenewingPlan }) => autoRenewingPlan?.autoRenewEnabled);
+  const renews =
+    state !== 'EXPIRED' &&
+    lineItems.some(({ autoRenewingPlan }) => autoRenewingPlan?.autoRenewEnabled);
   const next = knownProduct(item.deferredItemReplacement?.productId) ?? productId;
   return {
     store: 'google-play',
     id: token,
     subscriptionId: token,
-    replaces: found.linkedPurchaseToken ?? null,
+    replaces:
+      found.linkedPurchaseToken ?? found.outOfAppPurchaseContext?.expiredPurchaseToken ?? null,
     accountId: found.externalAccountIdentifiers?.obfuscatedExternalAccountId,
     productId,
     trial: item.offerPhase?.freeTrial !== undefined,

@@ -8,7 +8,7 @@ export interface Purchase {
   id: string;
   /** Shared by the App Store's renewals and plan changes. A Google Play token renews in place. */
   subscriptionId: string;
-  /** The Google Play token that a plan change ended. */
+  /** The Google Play token that this plan change or resubscription succeeds. */
   replaces: string | null;
   /** The account that the app named when it was bought. */
   accountId: string | undefined;

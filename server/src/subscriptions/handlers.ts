@@ -21,19 +21,25 @@ export function subscriptionHandlers(
 ): Handlers<keyof typeof subscriptionRoutes> {
   const { db, now, appStore, googlePlay } = services;
 
-  async function deliver(purchase: Purchase, claimantId?: string): Promise<PurchaseRow> {
-    const stored = await recordPurchase(db, purchase, now(), claimantId);
+  /** A failed acknowledgement rejects, so that the store sends the notification again. */
+  async function applyNotification(purchase: Purchase): Promise<void> {
+    const stored = await recordPurchase(db, purchase, now());
     if (stored.userId && isRunning(stored, now())) await purchase.acknowledge?.();
-    return stored;
   }
 
   return {
     subscription: ({ session }) => subscriptionStatus(db, session.user.id, now()),
 
-    async verifyPurchase({ session: { user }, input }) {
+    async verifyPurchase({ session: { user }, input, request }) {
       const store = switchedOn(input.store === 'app-store' ? appStore : googlePlay);
-      const stored = await deliver(await store.readReceipt(input.receipt), user.id);
+      const purchase = await store.readReceipt(input.receipt);
+      const stored = await recordPurchase(db, purchase, now(), user.id);
       if (!isRunning(stored, now())) throw new Refused('purchase-ended', whyEnded(stored));
+      // Google answers 409 if its notification is being acknowledged concurrently. The plan is
+      // already stored, and the app acknowledges too, so a failure here must not fail the call.
+      await purchase
+        .acknowledge?.()
+        .catch((error: Error) => request.log.warn({ err: error.cause }, 'acknowledgement failed'));
       if (stored.userId !== user.id) {
         const message = 'This subscription belongs to another account. Sign in with that one.';
         throw new Refused('purchase-taken', message);
@@ -43,14 +49,14 @@ export function subscriptionHandlers(
 
     async appStoreNotification({ input }) {
       const purchase = await switchedOn(appStore).readNotification(input.signedPayload);
-      if (purchase) await deliver(purchase);
+      if (purchase) await applyNotification(purchase);
       return { ok: true };
     },
 
     async googlePlayNotification({ input, request }) {
       const bearer = bearerOf(request.headers.authorization);
       const purchase = await switchedOn(googlePlay).readNotification(bearer, input.message.data);
-      if (purchase) await deliver(purchase);
+      if (purchase) await applyNotification(purchase);
       return { ok: true };
     },
   };

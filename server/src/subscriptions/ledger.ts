@@ -74,7 +74,8 @@ async function storeStatement(trx: Database, purchase: Purchase): Promise<void> 
 /**
  * Voids what a later purchase cut short, whichever of the two was heard of first: one that the
  * store marks so, one that another names, one that was upgraded, and one whose grace period ended
- * in a payment. Returns their owners.
+ * in a payment. Returns their owners. The App Store bills a renewal up to a day before its
+ * `purchased_at`, so `stated_at` also shows that a row existed before an upgrade.
  */
 async function voidReplaced(trx: Database, purchase: Purchase): Promise<(string | null)[]> {
   const { store, id, subscriptionId, replaces, replaced } = purchase;
@@ -87,7 +88,7 @@ async function voidReplaced(trx: Database, purchase: Purchase): Promise<(string 
         or exists (
           select from purchases later
           where later.subscription_id = earlier.subscription_id
-            and later.purchased_at > earlier.purchased_at
+            and later.purchased_at > least(earlier.purchased_at, earlier.stated_at)
             and case when later.purchased_at < earlier.expires_at
               then earlier.tier = 'pro' and later.tier = 'ultra'
               else later.purchased_at < earlier.grace_until

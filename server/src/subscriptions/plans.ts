@@ -1,10 +1,14 @@
-import type { SubscriptionStatus } from '@fba/core/api/subscriptions';
-import { maxBy } from 'es-toolkit';
+import type { Store, SubscriptionStatus } from '@fba/core/api/subscriptions';
+import { millisecondsInDay } from 'date-fns/constants';
+import { maxBy, orderBy, uniqBy } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../db/connection';
 import { publishUser, signedOut } from '../db/users';
 
 export type PurchaseRow = Selectable<Tables['purchases']>;
+
+/** Covers Google Play's longest pause, and both stores' 60 days of billing retry. */
+const MAX_SUSPENSION_MS = 93 * millisecondsInDay;
 
 const endOf = ({ expiresAt, graceUntil }: PurchaseRow): Date =>
   graceUntil && graceUntil > expiresAt ? graceUntil : expiresAt;
@@ -43,6 +47,27 @@ function publishPlan(purchase: PurchaseRow): SubscriptionStatus['plan'] {
   return { store, productId, renewsAs, state, endsAt: endOf(purchase).toISOString() };
 }
 
+/** Paused or in billing retry: after `expiresAt`, the store stated that it still renews. */
+const isSuspended = ({ renewsAs, renewalStatedAt, expiresAt }: PurchaseRow, now: number): boolean =>
+  renewsAs !== null &&
+  renewalStatedAt !== null &&
+  renewalStatedAt >= expiresAt &&
+  now < renewalStatedAt.getTime() + MAX_SUSPENSION_MS;
+
+/** The store that will charge again. Only a subscription's latest purchase has its renewal state. */
+function findBillingStore(purchases: PurchaseRow[], now: number): Store | null {
+  const newestFirst = orderBy(
+    purchases.filter(({ replaced }) => !replaced),
+    ['purchasedAt'],
+    ['desc'],
+  );
+  for (const purchase of uniqBy(newestFirst, ({ subscriptionId }) => subscriptionId)) {
+    if (purchase.store === 'complimentary' || purchase.refunded || !purchase.renewsAs) continue;
+    if (isRunning(purchase, now) || isSuspended(purchase, now)) return purchase.store;
+  }
+  return null;
+}
+
 export async function subscriptionStatus(
   db: Database,
   userId: string,
@@ -54,13 +79,11 @@ export async function subscriptionStatus(
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(signedOut);
   const purchases = await purchasesOf(db, userId);
-  const running = purchases.filter((one) => isRunning(one, now));
-  const plan = best(running);
-  const billed = longest(running.filter(({ store }) => store !== 'complimentary'));
+  const plan = best(purchases.filter((purchase) => isRunning(purchase, now)));
   return {
     user: publishUser(user, now),
     trialEligible: purchases.every(({ store }) => store === 'complimentary'),
     plan: plan ? publishPlan(plan) : null,
-    billedBy: billed?.renewsAs && billed.store !== 'complimentary' ? billed.store : null,
+    billedBy: findBillingStore(purchases, now),
   };
 }

@@ -6,6 +6,7 @@ import { DAY, startTestServer } from '../../test/harness';
 import { refusal } from '../../test/refusal';
 import { startSession } from '../accounts/sessions';
 import { grant } from './ledger';
+import { subscriptionStatus } from './plans';
 
 let server, stores, courier;
 beforeAll(async () => {
@@ -225,7 +226,79 @@ test('an upgrade holds when the App Store has already billed the old plan’s ne
   expect(await one.tier()).toBe('ultra 29');
 });
 
+describe('the App Store', () => {
+  test('an upgrade voids a renewal that was billed before its period began', async () => {
+    const account = await manager('app-store');
+    await account.buy('pro_yearly');
+    wait(6.5);
+    await stores.renew(account.id);
+    await account.buy('ultra_weekly');
+    wait(7);
+    expect(await account.tier()).toBe('free');
+  });
+
+  test('billing retry after the grace period sets billedBy until the store gives up', async () => {
+    const account = await manager('app-store');
+    await account.buy('pro_weekly');
+    wait(14);
+    await stores.failPayment(account.id);
+    expect(await account.status()).toMatchObject({ plan: null, billedBy: 'app-store' });
+    await stores.lapse(account.id);
+    expect(await account.status()).toMatchObject({ plan: null, billedBy: null });
+  });
+
+  test('cancelling after a recovered payment clears billedBy', async () => {
+    const account = await manager('app-store');
+    await account.buy('pro_weekly');
+    wait(14);
+    await stores.failPayment(account.id);
+    await account.buy('pro_weekly');
+    await stores.cancel(account.id);
+    expect((await account.status()).billedBy).toBeNull();
+  });
+});
+
 describe('Google Play', () => {
+  test('a resubscription in the Play Store is delivered and acknowledged without the app', async () => {
+    const account = await manager('google-play');
+    await account.buy('pro_weekly');
+    await stores.lapse(account.id);
+    await stores.buy({ store: 'google-play', buyer: account.buyer, productId: 'pro_weekly' });
+    await courier.deliverWaiting();
+    expect(await account.tier()).toBe('pro 7');
+    expect(await stores.owned(account.buyer)).toMatchObject([{ finished: true }]);
+  });
+
+  test('a failed acknowledgement fails the notification, but not the app’s receipt', async () => {
+    const account = await manager('google-play');
+    const receipt = await account.pay('pro_weekly');
+    stores.subscriptions.at(-1).current.acknowledgeErrorStatus = 409;
+    expect(await account.verify(receipt)).toMatchObject({ body: { user: { tier: 'pro' } } });
+    expect(await deliver(server.app, courier.waiting[0])).toBe(503);
+  });
+
+  test.each([
+    ['ON_HOLD', 'google-play'],
+    ['PAUSED', 'google-play'],
+    ['EXPIRED', null],
+  ])('a subscription in state %s has billedBy %s', async (state, billedBy) => {
+    const account = await manager('google-play');
+    const receipt = await account.buy('pro_weekly');
+    wait(8);
+    stores.subscriptions.at(-1).current.playState = state;
+    await account.verify(receipt);
+    expect(await account.status()).toMatchObject({ plan: null, billedBy });
+  });
+
+  test('an account hold whose end is never notified stops setting billedBy', async () => {
+    const account = await manager('google-play');
+    const receipt = await account.buy('pro_weekly');
+    stores.subscriptions.at(-1).current.playState = 'ON_HOLD';
+    await account.verify(receipt);
+    const status = await subscriptionStatus(server.db, account.id, server.clock.now() + 100 * DAY);
+    expect(status.billedBy).toBeNull();
+  });
+
   test('a purchase is acknowledged once it is delivered, and not while Google is down', async () => {
     const one = await manager('google-play');
     const receipt = await one.pay('pro_weekly');
