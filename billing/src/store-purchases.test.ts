@@ -26,10 +26,16 @@ jest.mock('expo-iap', () => {
     requestPurchase: jest.fn(),
     restorePurchases: jest.fn(),
     finishTransaction: jest.fn(),
+    deepLinkToSubscriptions: jest.fn(),
   };
 });
 
-const ORDER = { productId: 'pro_monthly', accountId: 'account', trialEligible: true };
+const ORDER = {
+  productId: 'pro_monthly',
+  accountId: 'account',
+  trialEligible: true,
+  billedBy: null,
+};
 const PAID = { productId: 'pro_monthly', purchaseState: 'purchased', purchaseToken: 'receipt' };
 
 let store;
@@ -148,13 +154,61 @@ describe('Google Play', () => {
     'going from %s to %s replaces the old plan: %s',
     async (oldProductId, productId, replacementMode) => {
       iap.getAvailablePurchases.mockResolvedValue([{ ...PAID, productId: oldProductId }]);
-      expect(await requestOf({ productId })).toMatchObject({
+      expect(await requestOf({ productId, billedBy: 'google-play' })).toMatchObject({
         obfuscatedAccountId: 'account',
         purchaseToken: 'receipt',
         subscriptionProductReplacementParams: { oldProductId, replacementMode },
       });
     },
   );
+
+  test('the connection is reopened after the billing service disconnects', async () => {
+    let isConnected = false;
+    iap.initConnection.mockImplementation(async () => (isConnected = true));
+    iap.getAvailablePurchases.mockImplementation(async () => {
+      if (!isConnected) throw new Error('Billing client not ready');
+      return [PAID];
+    });
+    await store.undelivered();
+    isConnected = false;
+    expect(await store.restore()).toMatchObject([{ receipt: 'receipt' }]);
+  });
+
+  test('no second subscription is sold while one is paused or on hold', async () => {
+    const suspended = { ...PAID, isSuspendedAndroid: true, isAutoRenewing: true };
+    iap.getAvailablePurchases.mockImplementation(async (options) =>
+      options?.includeSuspendedAndroid ? [suspended] : [],
+    );
+    expect(await store.purchase({ ...ORDER, productId: 'ultra_monthly' })).toEqual({
+      status: 'refused',
+      message: expect.stringContaining('paused or on hold'),
+    });
+    expect(iap.requestPurchase).not.toHaveBeenCalled();
+  });
+
+  test('a suspended subscription that was cancelled is not replaced', async () => {
+    iap.getAvailablePurchases.mockImplementation(async (options) =>
+      options?.includeSuspendedAndroid
+        ? [{ ...PAID, isSuspendedAndroid: true, isAutoRenewing: false }]
+        : [],
+    );
+    expect(await requestOf({ productId: 'ultra_monthly' })).not.toHaveProperty('purchaseToken');
+  });
+
+  test('no subscription is sold to an account that the App Store bills', async () => {
+    expect(await store.purchase({ ...ORDER, billedBy: 'app-store' })).toEqual({
+      status: 'refused',
+      message: expect.stringContaining('The App Store bills'),
+    });
+    expect(iap.requestPurchase).not.toHaveBeenCalled();
+  });
+
+  test('manage opens Google Play only for a plan that it bills', async () => {
+    await expect(store.manage('app-store')).rejects.toThrow('The App Store bills');
+    expect(iap.deepLinkToSubscriptions).not.toHaveBeenCalled();
+    await store.manage('google-play');
+    expect(iap.deepLinkToSubscriptions).toHaveBeenCalledTimes(1);
+  });
 
   test('a slow payment is pending, and arrives later', async () => {
     const later = jest.fn();

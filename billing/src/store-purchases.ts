@@ -4,10 +4,16 @@ import type {
   PurchaseProvider,
   StorePurchase,
 } from '@fba/app/src/platform/purchases';
-import { knownProduct } from '@fba/core/api/subscriptions';
+import { knownProduct, type Store } from '@fba/core/api/subscriptions';
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
 import { appStore, googlePlay, subscriptionsOnSale } from './store-rules';
+
+/** App Review guideline 2.3.10 forbids naming other mobile platforms in an iOS app. */
+const OTHER_STORE_MESSAGES: Record<Store, string> = {
+  'app-store': 'The App Store bills your plan. Change or cancel it there.',
+  'google-play': 'Another store bills your plan. Change or cancel it where you bought it.',
+};
 
 function failure({ code, message }: { code?: iap.ErrorCode; message: string }): PurchaseOutcome {
   if (code === iap.ErrorCode.UserCancelled) return { status: 'cancelled' };
@@ -15,16 +21,14 @@ function failure({ code, message }: { code?: iap.ErrorCode; message: string }): 
   return waits ? { status: 'pending' } : { status: 'refused', message };
 }
 
-/** The App Store or Google Play. `androidPackage` is the app's id in Google Play. */
+/**
+ * The App Store or Google Play. `androidPackage` is the app's id in Google Play.
+ *
+ * Each operation calls `initConnection`, which is a no-op while connected: expo-iap does not
+ * reconnect after Google Play's billing service disconnects.
+ */
 export function storePurchases(androidPackage: string): PurchaseProvider {
   const rules = Platform.OS === 'ios' ? appStore : googlePlay;
-
-  let connection: Promise<unknown> | undefined;
-  const connect = (): Promise<unknown> =>
-    (connection ??= iap.initConnection().catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    }));
 
   /** The product whose outcome `purchase` is waiting for. */
   let buying: string | undefined;
@@ -44,7 +48,7 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
 
   return {
     async getOfferings() {
-      await connect();
+      await iap.initConnection();
       const offerings: Offering[] = [];
       for (const product of await subscriptionsOnSale()) {
         const productId = knownProduct(product.id);
@@ -55,6 +59,8 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
     },
 
     async purchase(order) {
+      if (order.billedBy && order.billedBy !== rules.store)
+        return { status: 'refused', message: OTHER_STORE_MESSAGES[order.billedBy] };
       const listeners: { remove(): void }[] = [];
       buying = order.productId;
       const outcome = await new Promise<PurchaseOutcome>((settle) => {
@@ -65,7 +71,8 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
           }),
         );
         // A downgrade reaches neither listener as this product: the call returns the running plan.
-        connect()
+        iap
+          .initConnection()
           .then(() => rules.request(order))
           .then((request) => iap.requestPurchase({ type: 'subs', request }))
           .then(outcomeOf, failure)
@@ -77,13 +84,13 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
     },
 
     async restore() {
-      await connect();
+      await iap.initConnection();
       await iap.restorePurchases();
       return paidOf(await iap.getAvailablePurchases());
     },
 
     async undelivered() {
-      await connect();
+      await iap.initConnection();
       return paidOf(await rules.unfinished());
     },
 
@@ -94,12 +101,13 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
       return () => subscription.remove();
     },
 
-    async manage() {
-      await connect();
-      const [running] = await iap.getAvailablePurchases();
+    async manage(billedBy) {
+      if (billedBy !== rules.store) throw new Error(OTHER_STORE_MESSAGES[billedBy]);
+      await iap.initConnection();
+      const [subscription] = await iap.getAvailablePurchases({ includeSuspendedAndroid: true });
       await iap.deepLinkToSubscriptions({
         packageNameAndroid: androidPackage,
-        skuAndroid: running?.productId,
+        skuAndroid: subscription?.productId,
       });
     },
   };

@@ -44,9 +44,16 @@ function offersOf(
   };
 }
 
+const isSuspended = (purchase: iap.Purchase): boolean =>
+  'isSuspendedAndroid' in purchase && purchase.isSuspendedAndroid === true;
+
 /** Unless it is told which subscription the new one replaces, Google Play bills for both. */
 async function replacement(order: Order): Promise<Partial<iap.RequestSubscriptionAndroidProps>> {
-  for (const { productId, purchaseState, purchaseToken } of await iap.getAvailablePurchases()) {
+  const purchases = await iap.getAvailablePurchases({ includeSuspendedAndroid: true });
+  if (purchases.some((purchase) => isSuspended(purchase) && purchase.isAutoRenewing))
+    throw new Error('Your plan is paused or on hold. Resume or cancel it in Google Play first.');
+  const activePurchases = purchases.filter((purchase) => !isSuspended(purchase));
+  for (const { productId, purchaseState, purchaseToken } of activePurchases) {
     const oldProductId = knownProduct(productId);
     if (!oldProductId || oldProductId === order.productId || purchaseState !== 'purchased')
       continue;

@@ -1,4 +1,4 @@
-import type { ProductId, Receipt } from '@fba/core/api/subscriptions';
+import type { ProductId, Receipt, Store } from '@fba/core/api/subscriptions';
 
 /** A product as the store sells it to this buyer. `PRODUCTS` has its tier and period. */
 export interface Offering {
@@ -17,6 +17,8 @@ export interface Order {
   accountId: string;
   /** The server's word on this account. Only Google Play lets an app withhold a trial. */
   trialEligible: boolean;
+  /** The store that bills this account. Another store refuses the order, since both would charge. */
+  billedBy: Store | null;
 }
 
 export interface StorePurchase extends Receipt {
@@ -46,6 +48,6 @@ export interface PurchaseProvider {
   undelivered(): Promise<StorePurchase[]>;
   /** Reports purchases that complete outside `purchase`. Returns the way to stop listening. */
   onPurchase(listener: (purchase: StorePurchase) => void): () => void;
-  /** Opens the store's page where a subscription is cancelled. */
-  manage(): Promise<void>;
+  /** Opens the store's subscription settings. Rejects if `billedBy` is not this phone's store. */
+  manage(billedBy: Store): Promise<void>;
 }

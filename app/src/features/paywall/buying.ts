@@ -4,6 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { isFinal } from '../../data/client';
 import { deliverPurchase } from '../../data/delivery';
 import { useRuntime } from '../../data/runtime-context';
+import { deliverRestoredPurchases } from './restore';
 
 const DELIVERED_LATER =
   'Your purchase is safe, but our server could not confirm it yet. Your plan starts by itself as soon as it can.';
@@ -26,11 +27,12 @@ export function useBuying(): UseMutationResult<Ending, Error, ProductId | 'resto
   const { session, queries, services } = useRuntime();
 
   async function buy(productId: ProductId): Promise<Ending> {
-    const { user, trialEligible } = await session.call('subscription');
+    const { user, trialEligible, billedBy } = await session.call('subscription');
     const outcome = await services.purchases.purchase({
       productId,
       accountId: user.id,
       trialEligible,
+      billedBy,
     });
     if (outcome.status === 'cancelled') return undefined;
     if (outcome.status === 'refused') throw new Error(outcome.message);
@@ -48,9 +50,10 @@ export function useBuying(): UseMutationResult<Ending, Error, ProductId | 'resto
   }
 
   async function restore(): Promise<Ending> {
-    let status: SubscriptionStatus | undefined;
-    for (const purchase of await services.purchases.restore())
-      status = await deliverPurchase(session, queries, purchase);
+    const purchases = await services.purchases.restore();
+    const status = await deliverRestoredPurchases(purchases, (purchase) =>
+      deliverPurchase(session, queries, purchase),
+    );
     return status?.plan
       ? welcome(status)
       : { done: false, message: 'This store account has no running subscription.' };

@@ -32,6 +32,7 @@ export function PlanCard(): ReactElement {
   const tier = useTier();
   const until = useSession(({ user }) => user?.tierExpiresAt);
   const status = useSubscription().data;
+  const billedBy = status?.billedBy;
   const paid = status?.plan ? describe(status.plan) : until && `Active until ${day(until)}.`;
   return (
     <Card title="Plan" aside={<TierPill tier={tier} />}>
@@ -47,11 +48,11 @@ export function PlanCard(): ReactElement {
           label="See plans"
           onPress={() => navigator.navigate('Paywall')}
         />
-        {status?.billedBy && (
+        {billedBy && (
           <Button
             grow
             label="Manage in the store"
-            onPress={() => purchases.manage().catch(tellFailure)}
+            onPress={() => purchases.manage(billedBy).catch(tellFailure)}
           />
         )}
       </Row>
