@@ -16,7 +16,7 @@ there yourself.</p>
 of date: the game’s own figures are the ones that count.</p>
 <h2>Subscriptions</h2>
 <ul>
-<li>Pro and Ultra are billed by the App Store or Google Play, weekly, monthly or yearly, at the price
+<li>Pro and Ultra are billed by your phone’s app store, weekly, monthly or yearly, at the price
 shown before you buy. They renew until you cancel them in the store, at least 24 hours before the
 period ends.</li>
 <li>New subscribers to a monthly or yearly plan get ${PRODUCTS.pro_monthly.trialDays} days free. Billing starts
