@@ -34,6 +34,7 @@ const NAMES = {
   f2: 'José Núñez-Gil',
 };
 export const PLAYERS = Object.keys(NAMES);
+export const playersBut = (...clubs) => PLAYERS.filter((id) => !clubs.includes(id[0]));
 const getClub = (id) => CLUBS.find((club) => club[0] === id[0].toUpperCase());
 
 export const GAMES_HEADER = 'gameId,round,tipOff,homeTeamId,awayTeamId';
@@ -107,10 +108,23 @@ export async function imported(stored, files, options = {}) {
 
 export const newSeason = (files = {}) => imported([], { ...FOLDER, ...files }, { now: before(1) });
 
+/** Processes round 1, with its results. Everyone but d2 plays. */
+export const playFirstRound = (season) =>
+  imported(season, {
+    'scores.json': shortLines(
+      1,
+      { a1: 21.4, d1: 30 },
+      PLAYERS.filter((id) => id !== 'd2'),
+    ),
+    'results.csv': csv('gameId,homeScore,awayScore', 'g1AB,90,75', 'g1CD,70,91', 'g1EF,80,79'),
+  });
+
 export const lineOf = (season, id, round = 1) =>
   season.statLines.find((line) => line.playerId === id && line.round === round);
 export const scoreOf = (season, id, round = 1) =>
   season.scores.find((score) => score.entityId === id && score.round === round);
+export const getPoints = (season, round, ...ids) =>
+  ids.map((id) => scoreOf(season, id, round)?.points);
 export const tenthsOf = (season, id, round) =>
   season.prices.find((price) => price.entityId === id && price.round === round)?.tenths;
 export const processedRounds = (season) =>
