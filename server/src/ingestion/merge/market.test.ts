@@ -1,3 +1,4 @@
+import { publishSeason } from '../../season/snapshot';
 import {
   after,
   attempt,
