@@ -86,6 +86,13 @@ test('nobody gains from an absence when the injury list is empty', () => {
   expect(baseline.absences).toEqual([]);
 });
 
+test('nobody gains from the absence of a player who has not yet played for the club', () => {
+  let season = truncateSeason(demo, 2);
+  for (const round of [1, 2]) season = setInjuries(season, round, { [star.id]: 'out' });
+  season.statLines = season.statLines.filter(({ playerId }) => playerId !== star.id);
+  expect(forecastRound(season, 2).absences).toEqual([]);
+});
+
 test('a doubtful player has a 42% chance of playing', () => {
   const { playProbability, expectedPoints, pointsIfPlays } = projectStar(listStar('doubtful'));
   expect(playProbability).toBe(0.42);

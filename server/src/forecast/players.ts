@@ -49,25 +49,37 @@ interface PlayerForecast extends MinutesForecast {
   points: PointsForecast;
 }
 
-const isNotableAbsentee = ({ injuryStatus, form }: PlayerState): boolean =>
-  (injuryStatus === 'out' || injuryStatus === 'doubtful') &&
-  form.missedCount < NOTABLE_ABSENCE.missedCount &&
-  form.usualMinutes >= NOTABLE_ABSENCE.usualMinutes;
+/** Excludes a signing who has not played yet: his team-mates' usual minutes are those without him. */
+function listNotableAbsentees(players: PlayerState[]): PlayerState[] {
+  const hasClubPlayed = players.some(({ form }) => form.gameCount > 0);
+  return players.filter(
+    ({ injuryStatus, form }) =>
+      (injuryStatus === 'out' || injuryStatus === 'doubtful') &&
+      (form.gameCount > 0 || !hasClubPlayed) &&
+      form.missedCount < NOTABLE_ABSENCE.missedCount &&
+      form.usualMinutes >= NOTABLE_ABSENCE.usualMinutes,
+  );
+}
 
-/** The club's rotation as expected, and as it would be with its notable absentees fit. */
+/** The club's rotation as expected, and as it would be with `absentees` fit. */
 interface Rotations {
+  absentees: PlayerState[];
   expected: Rotation<PlayerState>;
   fullSquad: Rotation<PlayerState>;
 }
 
-const createRotations = (model: Model, { form, players }: ClubState): Rotations => ({
-  expected: new Rotation(form, players, (player) => player.playProbability),
-  fullSquad: new Rotation(form, players, (player) =>
-    isNotableAbsentee(player)
-      ? model.availability.predictProbability({ ...player, injuryStatus: 'fit' })
-      : player.playProbability,
-  ),
-});
+function createRotations(model: Model, { form, players }: ClubState): Rotations {
+  const absentees = listNotableAbsentees(players);
+  return {
+    absentees,
+    expected: new Rotation(form, players, (player) => player.playProbability),
+    fullSquad: new Rotation(form, players, (player) =>
+      absentees.includes(player)
+        ? model.availability.predictProbability({ ...player, injuryStatus: 'fit' })
+        : player.playProbability,
+    ),
+  };
+}
 
 function forecastMinutes(
   model: Model,
@@ -79,7 +91,7 @@ function forecastMinutes(
   const { form, position } = player;
   const { lastMarginResidual } = club;
   const absentees = orderBy(
-    club.players.filter((teamMate) => teamMate !== player && isNotableAbsentee(teamMate)),
+    rotations.absentees.filter((teamMate) => teamMate !== player),
     [(absentee) => absentee.position === position, (absentee) => absentee.form.usualMinutes],
     ['desc', 'desc'],
   );
