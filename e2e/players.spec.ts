@@ -30,8 +30,8 @@ test('the position and club filters combine', async ({ page, world }) => {
     .sort((a, b) => b.stats.average - a.stats.average)
     .map(({ name }) => new RegExp(name));
   await page.goto('/players');
-  await getButton(page, 'Filters').click();
-  await getCheckbox(page, 'Center').click();
+  await getCheckbox(page, 'Centers').click();
+  await getButton(page, 'Filters · 1').click();
   await page.getByRole('checkbox', { name: teams[0].name }).click();
   await getButton(page, 'Done').click();
   await expect(getResultRows(page)).toHaveText(expectedNames);
@@ -62,6 +62,21 @@ test('a link opens a player’s page, with his points per 40 minutes', async ({ 
   await expect
     .poll(() => readStat(page, 'PTS'))
     .toBeCloseTo((40 * sumColumn('points')) / sumColumn('minutes'), 1);
+});
+
+test('a player’s chart shows his last ten rounds, missed games included', async ({
+  page,
+  world,
+}) => {
+  const { members } = (await world.call('history')).body;
+  const getPlayedRounds = ({ log }) => log.map(([round]) => round);
+  const { id, points } = members.find(
+    (member) => getPlayedRounds(member).includes(11) && !getPlayedRounds(member).includes(20),
+  );
+  await page.goto(`/player/${id}`);
+  await expect(getGroup(page, 'Points by round').getByRole('img')).toHaveAccessibleName(
+    new RegExp(`^round 11: ${points[10].toFixed(1).replace('-', '−')}, .* round 20: did not play$`),
+  );
 });
 
 test('a link opens a team’s page, where Pro sees coach analytics locked', async ({

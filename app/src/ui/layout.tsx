@@ -1,8 +1,9 @@
+import { clamp } from 'es-toolkit/math';
 import { mapValues } from 'es-toolkit/object';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from './text';
-import { PHONE_WIDTH, radius, space, themedStyles } from './theme';
+import { MAX_FONT_SCALE, PHONE_WIDTH, radius, space, themedStyles } from './theme';
 
 const useStyles = themedStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -79,3 +80,7 @@ export function Divider(): ReactElement {
 /** The width between a screen's margins. */
 export const useContentWidth = (): number =>
   Math.min(useWindowDimensions().width, PHONE_WIDTH) - 2 * space.lg;
+
+/** The content width that would fit as much text at the default text size. */
+export const useTextWidth = (maxFontScale: number = MAX_FONT_SCALE.content): number =>
+  useContentWidth() / clamp(useWindowDimensions().fontScale, 1, maxFontScale);

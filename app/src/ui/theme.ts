@@ -67,6 +67,9 @@ export const font = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** The most that the system's text size enlarges text: in content, and in bars and controls. */
+export const MAX_FONT_SCALE = { content: 1.6, control: 1.2 } as const;
+
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;
 /** A wider window centres the app at this width. */

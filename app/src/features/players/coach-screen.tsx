@@ -9,6 +9,7 @@ import { figure } from '../../ui/format';
 import { Jersey } from '../../ui/jersey';
 import { Card, Row } from '../../ui/layout';
 import { CoachAnalyticsCard } from './coach-analytics';
+import { FormCard } from './form-card';
 import { GameLog } from './game-log';
 import { PriceCard } from './price-card';
 import { ProjectionCard } from './projection-card';
@@ -44,6 +45,7 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
           <Stat label="Last 5" value={figure(perGame(log.slice(-5), 'FP'))} />
         </Row>
       </Card>
+      <FormCard log={log} />
       <CoachAnalyticsCard coachId={id} />
       <PriceCard member={coach} />
       <GameLog log={log} />

@@ -30,18 +30,18 @@ const forecastRows = (projections: (Projection | undefined)[]): TableRow[] => [
   {
     label: '8 games in 10',
     cells: projections.map((one) =>
-      one ? `${figure(one.low, 0)} to ${figure(one.high, 0)}` : '–',
+      one && one.high > one.low ? `${figure(one.low, 0)} to ${figure(one.high, 0)}` : '–',
     ),
   },
   figureRow(
     'Plays',
-    projections.map((one) => one?.playProbability),
+    projections.map((one) => (one?.fixture === 'moved' ? null : one?.playProbability)),
     percent,
     'higher',
   ),
   figureRow(
     'Matchup',
-    projections.map((one) => one?.matchupDifficulty),
+    projections.map((one) => (one?.fixture === 'scheduled' ? one.matchupDifficulty : null)),
     (level) => `${level} of 5`,
     'lower',
   ),

@@ -8,6 +8,7 @@ import { Screen } from '../../parts/screen';
 import { dotted, SLOT_NAMES } from '../../parts/words';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
+import { Deferred } from '../../ui/deferred';
 import { Pill, Stat } from '../../ui/figures';
 import { day, figure } from '../../ui/format';
 import { Columns } from '../../ui/icons';
@@ -15,6 +16,7 @@ import { Jersey } from '../../ui/jersey';
 import { Card, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { FormCard } from './form-card';
 import { GameLog } from './game-log';
 import { PriceCard } from './price-card';
 import { ProjectionCard } from './projection-card';
@@ -87,15 +89,19 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
         </Notice>
       )}
       <ProjectionCard member={player} />
-      <PriceCard member={player} />
-      <Averages log={log} />
-      <GameLog log={log} />
-      {team && (
-        <Card>
-          <TeamLink team={team} />
-        </Card>
-      )}
-      <ShareLink page="player" id={id} name={name} />
+      <FormCard log={log} />
+      <Deferred>
+        {' '}
+        <PriceCard member={player} />
+        <Averages log={log} />
+        <GameLog log={log} />
+        {team && (
+          <Card>
+            <TeamLink team={team} />
+          </Card>
+        )}
+        <ShareLink page="player" id={id} name={name} />
+      </Deferred>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { Chip } from '../../ui/choices';
 import { SearchField } from '../../ui/field';
 import { figure } from '../../ui/format';
 import { ArrowUpDown, Check, Lock, Search, SlidersHorizontal } from '../../ui/icons';
-import { Column, Row, useContentWidth } from '../../ui/layout';
+import { Column, Row, useTextWidth } from '../../ui/layout';
 import { openMenu, openSheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
 import { space } from '../../ui/theme';
@@ -25,6 +25,7 @@ import { usePullToRefresh } from '../screen';
 import { FilterSheet } from './filter-sheet';
 import { filterMembers, sortMembers, SORTS, type Filters, type SortName } from './filters';
 import { MemberListRow } from './member-list-row';
+import { PositionChips } from './position-chips';
 
 const styles = StyleSheet.create({
   chips: { rowGap: 0, columnGap: space.xs, marginVertical: -space.xs },
@@ -65,7 +66,7 @@ export function MemberList({
   const openMember = useOpenMember();
   const refreshControl = usePullToRefresh();
   const free = useTier() === 'free';
-  const showForm = useContentWidth() > (onPick ? 340 : 300);
+  const showForm = useTextWidth() > (onPick ? 340 : 300);
   const list = useRef<FlatList<Member>>(null);
   const [filters, setFilters] = useState<Filters>({});
   const [selectedSort, setSelectedSort] = useState<SortName>('projection');
@@ -128,6 +129,12 @@ export function MemberList({
             )
           }
         />
+        {offered.includes('position') && (
+          <PositionChips
+            value={filters.position}
+            onChange={(position) => setFilters({ ...filters, position })}
+          />
+        )}
         {chips}
       </Row>
       <Column grow role="group" aria-label="Results" aria-busy={deferredSearch !== search}>
