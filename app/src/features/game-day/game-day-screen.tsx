@@ -1,4 +1,5 @@
 import { bestMoves } from '@fba/core/game-day/moves';
+import { boardOf } from '@fba/core/rules/board';
 import type { Projections } from '@fba/core/rules/outlook';
 import { roleOf } from '@fba/core/rules/roles';
 import type { FieldedTeam } from '@fba/core/rules/timeline';
@@ -9,6 +10,7 @@ import { useProjections } from '../../data/forecasts';
 import { useLineups } from '../../data/lineups';
 import { useClock } from '../../data/runtime-context';
 import { useSeason } from '../../data/season';
+import { Court } from '../../parts/court/court';
 import { MemberLink } from '../../parts/member-row';
 import { Missing } from '../../parts/missing';
 import { PremiumBlock } from '../../parts/premium';
@@ -122,6 +124,16 @@ function BetweenDays({
           {moves.length > 0 && <Button kind="primary" label="Record as fielded" onPress={save} />}
         </Card>
       )}
+      <Court
+        board={boardOf(season.rules, market, played.length > 0 ? selection : lineup)}
+        round={round}
+        figures={({ id }) => ({
+          points: figure(scores.get(id) ?? projections.get(id)?.expectedPoints),
+        })}
+      />
+      <Text kind="note" center>
+        Your team after any moves above, with each score or projection.
+      </Text>
     </>
   );
 }
