@@ -46,7 +46,7 @@ export function RoundStepper({ rounds, round, onChange }: StepperProps): ReactEl
         disabled={!before}
         onPress={() => before && onChange(before)}
       />
-      <Text kind="label" numeric maxFontSizeMultiplier={1.2}>{`Round ${round.number}`}</Text>
+      <Text kind="label" numeric compact>{`Round ${round.number}`}</Text>
       <IconButton
         label="Next round"
         icon={ChevronRight}

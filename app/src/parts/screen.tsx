@@ -19,11 +19,23 @@ import { StatusNotices } from './status-notices';
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.ground },
-  header: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: {
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    rowGap: 0,
+    alignContent: 'center',
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
   back: { marginLeft: -space.md, marginRight: -space.sm },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
   fixed: { flex: 1, paddingHorizontal: space.lg, gap: space.sm },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+  },
 }));
 
 export function usePullToRefresh(): ReactElement<RefreshControlProps> {
@@ -70,7 +82,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: tab ? 0 : bottom }]}>
-        <Row style={styles.header}>
+        <Row wrap={tab} style={styles.header}>
           {!tab && (
             <View style={styles.back}>
               <IconButton
@@ -82,11 +94,15 @@ export function Screen({
             </View>
           )}
           {emblem}
-          <Column grow>
-            <Text kind={tab ? 'title' : 'figure'} role="heading" aria-level={1}>
+          <Column style={styles.titles}>
+            <Text kind={tab ? 'title' : 'figure'} compact role="heading" aria-level={1}>
               {title}
             </Text>
-            {subtitle !== undefined && <Text kind="note">{subtitle}</Text>}
+            {subtitle !== undefined && (
+              <Text kind="note" compact>
+                {subtitle}
+              </Text>
+            )}
           </Column>
           {aside}
         </Row>

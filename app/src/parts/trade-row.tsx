@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useSeason } from '../data/season';
 import { ArrowRight } from '../ui/icons';
 import { Jersey } from '../ui/jersey';
-import { Column, Row, useContentWidth } from '../ui/layout';
+import { Column, Row, useTextWidth } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { Touch } from '../ui/touch';
@@ -15,7 +15,7 @@ import { dotted, SLOT_LETTERS } from './words';
 function Side({ listing, way }: { listing: Listing | undefined; way: 'Out' | 'In' }): ReactElement {
   const season = useSeason();
   const openMember = useOpenMember();
-  const roomy = useContentWidth() > 320;
+  const roomy = useTextWidth() > 320;
   if (!listing)
     return (
       <Text kind="note" grow>

@@ -67,7 +67,7 @@ export function Button({
       ) : (
         Glyph && <Glyph size={17} color={color} />
       )}
-      <Text kind="strong" tone={TONES[kind]} center>
+      <Text kind="strong" tone={TONES[kind]} center compact>
         {label}
       </Text>
     </Touch>

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { Action } from './button';
-import { Column } from './layout';
+import { Column, useTextWidth } from './layout';
 import { Text } from './text';
 import { faded, radius, space, themedStyles, useTheme } from './theme';
 import { Touch, usePressHandler } from './touch';
+
+/** Below this text width, segments wrap onto a second row instead of breaking their words. */
+const MIN_ROW_WIDTH = 280;
 
 const useStyles = themedStyles((theme) => ({
   segments: {
@@ -14,6 +17,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.md,
     paddingHorizontal: space.xs,
   },
+  wrap: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   singleWord: { flexShrink: 0 },
   face: {
@@ -74,7 +78,7 @@ function Segment<Value extends string>({
       style={[styles.segment, !label.includes(' ') && styles.singleWord]}
     >
       <View style={[styles.face, selected && styles.chosen]}>
-        <Text kind="label" center maxFontSizeMultiplier={1.2} tone={selected ? 'text' : 'quiet'}>
+        <Text kind="label" center compact tone={selected ? 'text' : 'quiet'}>
           {label}
         </Text>
       </View>
@@ -96,9 +100,10 @@ export function Segmented<Value extends string>({
   onChange,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
+  const isNarrow = useTextWidth() < MIN_ROW_WIDTH;
   const handleSelect = useLatestCallback(onChange);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
+    <View role="radiogroup" aria-label={label} style={[styles.segments, isNarrow && styles.wrap]}>
       {(Object.keys(options) as Value[]).map((option) => (
         <Segment
           key={option}
@@ -134,7 +139,7 @@ export function Chip({
     >
       <View style={[styles.chip, on && styles.chipOn]}>
         {Glyph && <Glyph size={14} color={theme[tone]} />}
-        <Text kind="label" tone={tone}>
+        <Text kind="label" tone={tone} compact>
           {label}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { IconButton } from './button';
 import { Search, X } from './icons';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { font, radius, space, TARGET, themedStyles, useTheme } from './theme';
+import { font, MAX_FONT_SCALE, radius, space, TARGET, themedStyles, useTheme } from './theme';
 
 const useStyles = themedStyles((theme) => ({
   box: {
@@ -47,7 +47,7 @@ export function Input({ label, wrong, before, after, ...props }: InputProps): Re
         aria-label={label}
         placeholderTextColor={theme.quiet}
         keyboardAppearance={theme.scheme}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
         autoCorrect={false}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

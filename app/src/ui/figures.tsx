@@ -27,7 +27,7 @@ export function Pill({
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: faded(color, 0.12) }]}>
       {Glyph && <Glyph size={12} color={color} />}
-      <Text kind="label" tone={tone} maxFontSizeMultiplier={1.2}>
+      <Text kind="label" tone={tone} compact>
         {label}
       </Text>
     </Row>

@@ -33,6 +33,7 @@ export function figureRow(
     return (
       <Text
         numeric
+        compact
         kind={text === best ? 'heading' : 'body'}
         tone={text === best ? 'good' : 'text'}
       >
@@ -59,12 +60,14 @@ export function Table({
       {[{ label: '', cells: heads }, ...rows].map(({ label, cells }, line) => (
         <Row key={label} role="row" gap="xs" style={[styles.row, line > 0 && styles.ruled]}>
           <View role={line > 0 ? 'rowheader' : 'cell'} style={{ flex: 1.4 }}>
-            <Text kind="note">{label}</Text>
+            <Text kind="note" compact>
+              {label}
+            </Text>
           </View>
           {cells.map((cell, column) => (
             <View key={column} role={line > 0 ? 'cell' : 'columnheader'} style={styles.cell}>
               {typeof cell === 'string' ? (
-                <Text kind="label" center style={{ alignSelf: 'stretch' }}>
+                <Text kind="label" compact center style={{ alignSelf: 'stretch' }}>
                   {cell}
                 </Text>
               ) : (

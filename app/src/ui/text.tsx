@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { font, themedStyles, type Tone } from './theme';
+import { font, MAX_FONT_SCALE, themedStyles, type Tone } from './theme';
 
 const type = (
   fontSize: number,
@@ -49,6 +49,8 @@ interface Props extends TextProps {
   tone?: Tone;
   /** Tabular figures that never wrap to make room for a neighbour. */
   numeric?: boolean;
+  /** For a bar or control with little room, where the system's text size applies only in part. */
+  compact?: boolean;
   center?: boolean;
   grow?: boolean;
 }
@@ -57,15 +59,17 @@ export function Text({
   kind = 'body',
   tone,
   numeric,
+  compact,
   center,
   grow,
   style,
   ...props
 }: Props): ReactElement {
   const toneStyle = useToneStyles()[tone ?? (kind === 'note' ? 'quiet' : 'text')];
+  const isScaleLimited = compact || kind === 'hero' || kind === 'title' || kind === 'tiny';
   return (
     <NativeText
-      maxFontSizeMultiplier={kind === 'hero' || kind === 'title' || kind === 'tiny' ? 1.2 : 1.6}
+      maxFontSizeMultiplier={isScaleLimited ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content}
       {...props}
       style={[
         kinds[kind],

@@ -39,12 +39,7 @@ function ClubLine({
   const team = useSeason().team(teamId);
   return (
     <Touch onPress={() => navigator.push('Team', { id: teamId })} style={styles.line}>
-      <Text
-        kind="note"
-        tone="text"
-        maxFontSizeMultiplier={1.1}
-        style={short ? styles.code : styles.name}
-      >
+      <Text kind="note" tone="text" compact style={short ? styles.code : styles.name}>
         {short ? team?.shortName : team?.name}
       </Text>
       {children}

@@ -9,7 +9,7 @@ import { RangeBar } from '../../ui/charts/bars';
 import { Segmented } from '../../ui/choices';
 import { Change } from '../../ui/figures';
 import { figure, signed } from '../../ui/format';
-import { Card, Column, useContentWidth } from '../../ui/layout';
+import { Card, Column, useTextWidth } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 
@@ -17,7 +17,7 @@ const LISTS = { topProjected: 'Top projected', undervalued: 'Undervalued', mover
 const AT_FIRST = 5;
 
 function Points({ projection }: { projection: Projection }): ReactElement {
-  const roomy = useContentWidth() > 320;
+  const roomy = useTextWidth() > 320;
   return (
     <>
       {roomy && (

@@ -51,7 +51,7 @@ export const TradeLadder = memo(function TradeLadder({
             onPress={() => onChoose(step.maxChanges)}
             style={styles.step}
           >
-            <Text kind="label" numeric center maxFontSizeMultiplier={1.1}>
+            <Text kind="label" numeric center compact>
               {signed(gainOf(step))}
             </Text>
             <View

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useSeason } from '../../data/season';
 import { percent } from '../../ui/format';
-import { Row, useContentWidth } from '../../ui/layout';
+import { Row, useTextWidth } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, themedStyles } from '../../ui/theme';
+import { MAX_FONT_SCALE, radius, space, themedStyles } from '../../ui/theme';
 import { useOpenMember } from '../member-row';
 import { Floor } from './floor';
 import { Tile, type TileFigures } from './tile';
@@ -57,7 +57,7 @@ export function Court({ board, round, figures, onPress, onLongPress }: Props): R
   const styles = useStyles();
   const season = useSeason();
   const openMember = useOpenMember();
-  const width = useContentWidth() - 2 * space.xs;
+  const width = useTextWidth(MAX_FONT_SCALE.control) - 2 * space.xs;
   const market = season.almanac.market(round.number);
   const { bench } = season.rules;
   // The handlers keep their identity, so an edit renders only the tiles that it changes.

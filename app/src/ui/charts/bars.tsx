@@ -117,7 +117,7 @@ export function HeatCell({
   );
   return (
     <View style={[styles.cell, { backgroundColor }]}>
-      <Text kind="label" numeric center maxFontSizeMultiplier={1.2}>
+      <Text kind="label" numeric center compact>
         {label}
       </Text>
       {note !== undefined && (

@@ -9,7 +9,7 @@ import { space, themedStyles, useTheme, type Tone } from '../theme';
 
 const HEIGHT = 96;
 const GUTTER = 8;
-const AXIS_WIDTH = 36;
+const AXIS_WIDTH = 40;
 /** wagmi-charts keeps this much under its plot for labels of its own. */
 const RESERVED = 40;
 
