@@ -12,6 +12,10 @@ const MINUTE = 60_000;
 const DAY_SECONDS = 86_400;
 const MOVED_BEYOND = 4 * DAY_SECONDS * 1000;
 
+/** Whether `game` tips off within four days of `time`. */
+export const isTipOffNear = (game: GameRow, time: number): boolean =>
+  Math.abs(game.tipOff.getTime() - time) <= MOVED_BEYOND;
+
 export function warnOfLocalTimes(
   draft: Draft,
   sheet: Sheet,
@@ -68,8 +72,7 @@ export function mergeDeadlines(draft: Draft, sheet: Sheet): void {
 /** Those within four days of the round's median tip-off. Two far-apart halves keep the earlier. */
 function onTimeGames(games: GameRow[]): GameRow[] {
   const tipOffs = games.map((game) => game.tipOff.getTime());
-  const near = (time: number): GameRow[] =>
-    games.filter((game) => Math.abs(game.tipOff.getTime() - time) <= MOVED_BEYOND);
+  const near = (time: number): GameRow[] => games.filter((game) => isTipOffNear(game, time));
   const central = near(median(tipOffs));
   return central.length > 0 ? central : near(tipOffs.reduce((a, b) => Math.min(a, b), Infinity));
 }

@@ -117,3 +117,53 @@ test('a playoff round of two clubs is the last, and the others score 0', async (
   expect(getPoints(season, 5, 'a1', 'kARL', 'c1', 'kCAD')).toEqual([10, 25, 0, 0]);
   expect(publishSeason(season, after(9)).league.season.currentRound).toBe(5);
 });
+
+describe('a row with the clubs of a played game', () => {
+  const tipOff = `${dayOf(9)}T18:00Z`;
+
+  test.each([
+    ['gameId,tipOff,home,away', `final,${tipOff},ARL,BRN`, 'column round: The file has no such'],
+    ['tipOff,home,away', `${tipOff},ARL,BRN`, 'column round: The file has no such'],
+    [GAMES_HEADER, `next1,1,${tipOff},ARL,BRN`, 'ARL has two games in round 1'],
+  ])('and a distant date does not move that game: %s', async (header, row, expectedError) => {
+    const { report, text } = await attempt(played, { 'games.csv': csv(header, row) });
+    expect(report.ok).toBe(false);
+    expect(text).toContain(expectedError);
+  });
+
+  test('and its date updates that game, whatever its id', async () => {
+    const results = csv(
+      'gameId,date,home,away,homeScore,awayScore',
+      `x7,${dayOf(1)},ARL,BRN,91,75`,
+    );
+    const { games } = await imported(played, { 'results.csv': results });
+    expect(games[0]).toMatchObject({ id: 'g1AB', homeScore: 91 });
+  });
+
+  test('in the other order keeps each club’s score', async () => {
+    const season = await imported(played, { 'games.csv': csv('gameId,home,away', 'g1AB,BRN,ARL') });
+    expect(season.games[0]).toMatchObject({ homeTeamId: 'BRN', homeScore: 75, awayScore: 90 });
+  });
+});
+
+test.each([
+  [
+    'a mistyped year',
+    'gameId,tipOff',
+    'g2DF,2031-10-09T18:00Z',
+    'DEL-FAR, on 2031-10-09, is moved out of round 2',
+  ],
+  ['cancelling a played game', 'gameId,status', 'g1AB,cancelled', 'removes its result, 90-75'],
+  [
+    'a result that contradicts stored stat lines',
+    'gameId,homeScore,awayScore',
+    'g1CD,14,28',
+    "CAD's players add up to 28, not 14",
+  ],
+])('%s gives a warning', async (_, header, row, expectedWarning) => {
+  const { report } = await attempt(played, { 'games.csv': csv(header, row) });
+  expect(report.warnings[0]).toMatchObject({
+    row: 2,
+    cause: expect.stringContaining(expectedWarning),
+  });
+});

@@ -3,8 +3,8 @@ import type { GameRow } from '../../season/data';
 import { roundState } from '../../season/round-state';
 import { dayOf, instantOf } from '../read/dates';
 import { noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
-import { fail, formatRounds, quote, type Place } from '../report';
-import { warnOfLocalTimes } from './calendar';
+import { fail, formatRounds, quote } from '../report';
+import { isTipOffNear, warnOfLocalTimes } from './calendar';
 import type { Draft } from './draft';
 import { clubLookup, idLookup, missing, unknownClub } from './matching';
 import { repeatGuard } from './repeats';
@@ -13,6 +13,17 @@ export const gameName = (game: Pick<GameRow, 'homeTeamId' | 'awayTeamId'>): stri
   `${game.homeTeamId}-${game.awayTeamId}`;
 
 type Sides = Pick<GameRow, 'homeTeamId' | 'awayTeamId'>;
+
+/**
+ * Whether a row is about a new meeting of `game`'s clubs, such as a playoff game: `game` has been
+ * played, and the row's date is far from its tip-off.
+ */
+function isRematch({ rounds, rules }: Draft, entry: Entry, game: GameRow): boolean {
+  const date = entry.tipOff ?? entry.date;
+  const isScored = game.status === 'scheduled' && rounds.get(game.round)?.processed;
+  if (!date || (game.homeScore === null && !isScored)) return false;
+  return !isTipOffNear(game, instantOf(date, rules.timeZone).getTime());
+}
 
 /** The game that a row means, by its id or else its two clubs. Undefined after an error. */
 export function gameFinder(
@@ -34,11 +45,11 @@ export function gameFinder(
     const sides = { homeTeamId, awayTeamId };
     if (game) return { game, sides };
     const round = entry.round?.number ?? sheet.round;
-    const met = (meetings.get(gameName(sides)) ?? []).filter(
-      (one) =>
-        one.round === (round ?? one.round) &&
-        (id === undefined || draft.games.get(one.id)?.status !== 'cancelled'),
-    );
+    const isKeyedByRound = id === undefined && round !== undefined;
+    const met = (meetings.get(gameName(sides)) ?? [])
+      .filter((one) => one.round === (round ?? one.round))
+      .filter((one) => id === undefined || draft.games.get(one.id)?.status !== 'cancelled')
+      .filter((one) => isKeyedByRound || !isRematch(draft, entry, one));
     if (met.length < 2) return { game: draft.games.get(met[0]?.id ?? ''), sides };
     const rounds = formatRounds(met.map((one) => one.round));
     return fail(
@@ -103,19 +114,38 @@ function strandsLines({ lines }: Draft, stored: GameRow, game: GameRow): boolean
   return !stays && [...lines.values()].some((own) => own.some(({ gameId }) => gameId === game.id));
 }
 
-/** Merges fixtures and results. Returns where each new result came from, by game. */
-export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][] {
+/** The stored score of `teamId`, which follows the club when home and away are swapped. */
+function getClubScore(game: GameRow | undefined, teamId: string): number | null {
+  if (game?.homeTeamId === teamId) return game.homeScore;
+  return game?.awayTeamId === teamId ? game.awayScore : null;
+}
+
+/** A row that wrote a game, with the game as it was before. */
+export interface GameUpdate {
+  gameId: string;
+  previous: GameRow | undefined;
+  /** The row adds or corrects the result. */
+  hasNewResult: boolean;
+  sheet: Sheet;
+  entry: Entry;
+}
+
+/** Merges fixtures and results. */
+export function mergeGames(draft: Draft, sheet: Sheet): GameUpdate[] {
   const find = gameFinder(draft, sheet);
   const isRepeat = repeatGuard(draft, sheet);
-  const results: [string, Place][] = [];
+  const updates: GameUpdate[] = [];
+  const { headers } = sheet;
+  const canAddGames =
+    (headers.tipOff ?? headers.date) && (headers.homeTeamId ?? headers.awayTeamId);
   warnOfLocalTimes(draft, sheet, (entry) => (entry.tipOff ?? entry.date)?.clock ?? entry.time);
 
   for (const entry of sheet.entries) {
     const found = find(entry);
     if (!found) continue;
     const { game: stored, sides = stored } = found;
-    if (!stored && !sheet.headers.tipOff && !sheet.headers.date) {
-      const game = sides ? gameName(sides) : quote(entry.gameId ?? '');
+    if (!stored && !canAddGames) {
+      const game = sides ? gameName(sides) : quote(entry.gameId ?? entry.id ?? '');
       fail(
         draft.report,
         placeOf(sheet, entry, 'gameId', 'homeTeamId'),
@@ -133,8 +163,8 @@ export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][
     const isPlayed = entry.homeScore !== 0 || entry.awayScore !== 0;
     const isCancelled =
       (entry.status ?? (sheet.headers.status ? undefined : stored?.status)) === 'cancelled';
-    const score = (side: 'homeScore' | 'awayScore'): number | null =>
-      isCancelled ? null : ((isPlayed ? entry[side] : undefined) ?? stored?.[side] ?? null);
+    const mergeScore = (score: number | undefined, teamId: string): number | null =>
+      isCancelled ? null : ((isPlayed ? score : undefined) ?? getClubScore(stored, teamId));
     const game: GameRow = {
       id: stored?.id ?? entry.gameId ?? entry.id ?? `r${round}-${gameName(sides)}`,
       round,
@@ -142,8 +172,8 @@ export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][
       gameDay: null,
       homeTeamId: sides.homeTeamId,
       awayTeamId: sides.awayTeamId,
-      homeScore: score('homeScore'),
-      awayScore: score('awayScore'),
+      homeScore: mergeScore(entry.homeScore, sides.homeTeamId),
+      awayScore: mergeScore(entry.awayScore, sides.awayTeamId),
       overtimes: entry.overtimes ?? stored?.overtimes ?? 0,
       status: isCancelled ? 'cancelled' : 'scheduled',
     };
@@ -156,10 +186,12 @@ export function mergeGames(draft: Draft, sheet: Sheet): [gameId: string, Place][
         placeOf(sheet, entry, 'gameId'),
         `${game.id} has stat lines, so it stays ${gameName(stored)} in round ${stored.round}.`,
       );
-    if (game.homeScore !== null && (stored?.homeScore ?? null) === null)
-      results.push([game.id, placeOf(sheet, entry, 'homeScore')]);
+    const isSameResult =
+      game.homeScore === stored?.homeScore && game.awayScore === stored.awayScore;
+    const hasNewResult = game.homeScore !== null && !isSameResult;
+    updates.push({ gameId: game.id, previous: stored, hasNewResult, sheet, entry });
     draft.games.set(game.id, game);
     noteRound(sheet, round);
   }
-  return results;
+  return updates;
 }

@@ -8,7 +8,7 @@ import { fail, warn } from '../report';
 import type { Origins } from './box-scores';
 import { scheduleOf } from './calendar';
 import type { Draft } from './draft';
-import { gameName } from './fixtures';
+import { gameName, type GameUpdate } from './fixtures';
 
 const isComplete = (line: StatLine): line is StatLine & BoxScore =>
   SCORED_STATISTICS.every((name) => line[name] !== null);
@@ -28,9 +28,14 @@ const pointsOf = (lines: StatLine[]): number | undefined =>
     ? lines.reduce((sum, line) => sum + (line.points ?? 0), 0)
     : undefined;
 
-/** Warns of this batch's lines that contradict their game's score or their own statistics. */
-export function checkPoints(draft: Draft, origins: Origins): void {
+/** Warns where this batch's lines or results contradict each other, stored ones, or the statistics. */
+export function checkPoints(draft: Draft, origins: Origins, gameUpdates: GameUpdate[]): void {
   const side = sidesOf(draft);
+  const resultLocations = new Map(
+    gameUpdates
+      .filter(({ hasNewResult }) => hasNewResult)
+      .map(({ gameId, sheet, entry }) => [gameId, placeOf(sheet, entry)]),
+  );
   for (const game of draft.games.values()) {
     const { homeScore, awayScore } = game;
     if (homeScore === null || awayScore === null) continue;
@@ -43,10 +48,11 @@ export function checkPoints(draft: Draft, origins: Origins): void {
         .map((line) => origins.get(line)?.sheet)
         .find((one) => one?.headers.points);
       const total = pointsOf(lines) ?? score;
-      if (sheet && total !== score)
+      const location = sheet ? placeOf(sheet, undefined, 'points') : resultLocations.get(game.id);
+      if (location && total !== score)
         warn(
           draft.report,
-          placeOf(sheet, undefined, 'points'),
+          location,
           `In round ${game.round}'s ${gameName(game)}, the points of ${teamId}'s players add up to ${total}, not ${score}.`,
         );
 

@@ -6,7 +6,8 @@ import { fail, warn, type Report } from '../report';
 import { mergeBoxScores, type Origins } from './box-scores';
 import { mergeDeadlines, settleCalendar } from './calendar';
 import { closeDraft, openDraft, type Draft } from './draft';
-import { mergeGames, tooEarly } from './fixtures';
+import { mergeGames } from './fixtures';
+import { checkGameUpdates } from './game-updates';
 import { mergeInjuries } from './injuries';
 import { checkPoints, settlePoints } from './points';
 import { hasPriceMoves, mergePrices } from './prices';
@@ -48,13 +49,9 @@ export function mergeSeason(
   for (const sheet of getSheets('clubs')) mergeClubs(draft, sheet);
   for (const sheet of getSheets('aliases')) mergeAliases(draft, sheet, 'clubs');
   for (const sheet of getSheets('deadlines')) mergeDeadlines(draft, sheet);
-  const newResults = getSheets('games').flatMap((sheet) => mergeGames(draft, sheet));
+  const gameUpdates = getSheets('games').flatMap((sheet) => mergeGames(draft, sheet));
   settleCalendar(draft);
-  for (const [id, place] of newResults) {
-    const game = draft.games.get(id);
-    const early = game && tooEarly(draft, game.round, game);
-    if (early) fail(report, place, early);
-  }
+  checkGameUpdates(draft, gameUpdates);
 
   // A round that rosters share with box scores is the scores' round, so the rosters ignore it.
   if (getSheets('box scores').length > 0) {
@@ -73,7 +70,7 @@ export function mergeSeason(
   for (const sheet of getSheets('prices').filter(hasRoundAndClub)) mergePrices(draft, sheet);
   const origins: Origins = new Map();
   for (const sheet of getSheets('box scores')) mergeBoxScores(draft, sheet, origins);
-  checkPoints(draft, origins);
+  checkPoints(draft, origins, gameUpdates);
   settlePoints(draft, origins);
   if (report.ok) markProcessed(draft);
 
