@@ -96,3 +96,26 @@ describe('an injury list', () => {
     expect([injured(season, before(2)), injured(season, before(3))]).toEqual([['a1'], []]);
   });
 });
+
+describe('a file name settles ambiguous columns', () => {
+  test('the averages in a price list replace no score', async () => {
+    const season = await imported(played, {
+      'prices-after-round-1.csv': csv('Name,Team,FPT,CR', 'Carlo Jansen,ARL,15.5,11'),
+    });
+    expect(tenthsOf(season, 'a1', 2)).toBe(110);
+    expect(season.scores).toEqual(played.scores);
+  });
+
+  test('a price list with roster columns adds no player', async () => {
+    const players = [{ playerId: 'n1', name: 'Arvo Lind', teamId: 'ARL', price: 11 }];
+    const season = await imported(played, { 'prices.json': JSON.stringify({ players }) });
+    expect(season.players).toEqual(played.players);
+  });
+
+  test.each(['credits', 'PTS', 'FPT'])('an injury list may have a %s column', async (column) => {
+    const season = await imported(played, {
+      'injuries.csv': csv(`playerId,${column},status`, 'a1,9,out'),
+    });
+    expect(season.injuryLists).toMatchObject([{ entries: [{ playerId: 'a1', status: 'out' }] }]);
+  });
+});

@@ -71,6 +71,15 @@ describe('names', () => {
     expect(text).toContain('"E. Kvist", with the unknown id "e9", was taken for Emil Kvist (e1).');
   });
 
+  test('an id beside another player’s name gives a warning', async () => {
+    const { text } = await attempt(season, {
+      'round-1.csv': csv('playerId,name,FPT', 'a1,Emil Kvist,7', 'e2,I. Mc Kellar,8'),
+    });
+    expect(text.match(/".*" has the id of [^(]*/g)).toEqual([
+      '"Emil Kvist" has the id of Carlo Jansen ',
+    ]);
+  });
+
   test('an alias settles a name or a club code for good', async () => {
     const settled = await imported(season, {
       'aliases.csv': csv('alias,id,team', 'M. Novak,d2,DLF', 'DLF,DEL,'),

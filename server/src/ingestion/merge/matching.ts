@@ -4,7 +4,7 @@ import type { Field } from '../read/columns';
 import { ignoreColumn, placeOf, type Entry, type Sheet } from '../read/sheet';
 import { fail, quote, someOf, warn, type Place } from '../report';
 import { aliasKey, careerIn, clubIn, type Draft, type Member } from './draft';
-import { indexNames, type NameIndex } from './names';
+import { haveCommonWord, indexNames, type NameIndex } from './names';
 
 /** Finds a row by its id, in any letter case if need be. */
 export function idLookup<Row>(rows: Map<string, Row>): (id: string) => Row | undefined {
@@ -138,10 +138,17 @@ export function createMatcher(
 
     // The club of a row with an id is authoritative and may record a transfer, so it must be known.
     const id = getId(entry);
-    const memberById = id === undefined ? undefined : (findMember(id) ?? findByAlias(id));
-    if (memberById) return clubMiss ?? { member: memberById, byId: true, club };
-
     const name = nameIn(entry);
+    const memberById = id === undefined ? undefined : (findMember(id) ?? findByAlias(id));
+    if (memberById) {
+      if (name !== undefined && !haveCommonWord(name, memberById.name))
+        warnOnce(
+          placeOf(sheet, entry, 'playerId', 'coachId', 'id'),
+          `${quote(name)} has the id of ${described(memberById)}, and was taken for him.`,
+        );
+      return clubMiss ?? { member: memberById, byId: true, club };
+    }
+
     if (name === undefined) {
       return {
         place: placeOf(sheet, entry, 'playerId', 'coachId', 'id', 'name', 'lastName'),

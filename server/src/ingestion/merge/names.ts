@@ -9,6 +9,15 @@ const wordsOf = (name: string): string[] =>
     .split(' ')
     .filter((word) => !SUFFIXES.has(word));
 
+/** False if the names have no word in common, initials aside, so that they can't be one person's. */
+export function haveCommonWord(first: string, second: string): boolean {
+  const secondLetters = wordsOf(second).join('');
+  return (
+    first === second ||
+    wordsOf(first).some((word) => word.length > 1 && secondLetters.includes(word))
+  );
+}
+
 /** An initial fits any name that starts with it; "Nikos" fits "Nikolaos", but "Chris" not "Carl". */
 function givenNamesFit(a: string, b: string): boolean {
   const letters = Math.min(a.length, b.length) > 2 ? 2 : 1;

@@ -8,7 +8,7 @@ import { repeatGuard } from './repeats';
 import { marketRound } from './row-rounds';
 import { clubOfRow } from './transfers';
 
-function priceAt({ prices }: Draft, { id }: Member, round: number): PriceRow | undefined {
+export function priceAt({ prices }: Draft, { id }: Member, round: number): PriceRow | undefined {
   let latest: PriceRow | undefined;
   for (const price of prices.get(id) ?? []) {
     if (price.round <= round && price.round > (latest?.round ?? 0)) latest = price;

@@ -1,11 +1,14 @@
 import {
   after,
+  attempt,
   csv,
   during,
+  FOLDER,
   imported,
   newSeason,
   playFirstRound,
   shortLines,
+  tenthsOf,
 } from '../test/league';
 import { getPublished } from '../test/published';
 
@@ -75,4 +78,49 @@ test('a new coach takes over from the open round, and each keeps his own games',
     points: [0, -5, null],
     stats: { wins: 0, losses: 1 },
   });
+});
+
+test.each([
+  [
+    'players.json',
+    JSON.stringify([{ id: 'n1', name: 'Arvo Lind', teamId: 'ARL', position: 'guard', price: 6 }]),
+  ],
+  ['coaches.json', JSON.stringify([{ id: 'n1', name: 'Arvo Lind', teamId: 'ARL', price: 6 }])],
+  ['new-player.csv', csv('playerId,name,teamId,position,price', 'n1,Arvo Lind,ARL,guard,6')],
+])('%s adds a signing with his price', async (name, content) => {
+  expect(tenthsOf(await imported(played, { [name]: content }), 'n1', 2)).toBe(60);
+});
+
+describe('the price of a known player in a roster', () => {
+  const roster = csv('playerId,name,teamId,price', 'a1,Carlo Jansen,ARL,12');
+
+  test('is imported, with a warning', async () => {
+    const { season, text } = await attempt(played, { 'players.csv': roster });
+    expect(tenthsOf(season, 'a1', 2)).toBe(120);
+    expect(text).toContain("This roster changes round 2's price of Carlo Jansen.");
+  });
+
+  test('is ignored in a season directory', async () => {
+    const files = { 'season.json': FOLDER['season.json'], 'players.csv': roster };
+    expect((await imported(played, files)).prices).toEqual(played.prices);
+  });
+});
+
+test.each([
+  [
+    'playerId,name,teamId',
+    'n1,Jansen Carlo,ARL',
+    'Carlo Jansen (a1, ARL) is in the roster already',
+  ],
+  ['playerId,leftAfterRound', 'a9,1', '"a9" is in no roster'],
+])('a roster row with a wrong id is rejected: %s', async (header, row, expectedError) => {
+  const { report } = await attempt(played, { 'players.csv': csv(header, row) });
+  expect(report.errors).toMatchObject([
+    { column: 'playerId', cause: expect.stringContaining(expectedError) },
+  ]);
+});
+
+test('a signing under a used id gives a warning', async () => {
+  const { text } = await attempt(played, { 'players.csv': csv('playerId,name', 'a1,Arvo Lind') });
+  expect(text).toContain('Carlo Jansen (a1, ARL) is renamed Arvo Lind.');
 });

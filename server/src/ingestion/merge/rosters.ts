@@ -2,10 +2,11 @@ import { foldName } from '@fba/core/names';
 import { toTenths } from '@fba/core/rules/money';
 import { rowsById } from '../../season/clubs';
 import { placeOf, type Sheet } from '../read/sheet';
-import { fail, quote, warn } from '../report';
+import { fail, quote, someOf, warn } from '../report';
 import { aliasKey, comingRound, isPlayer, type Draft, type Member } from './draft';
 import { clubLookup, described, idLookup, missing, nameIn, skip, unknownClub } from './matching';
-import { setPrice } from './prices';
+import { haveCommonWord, indexNames } from './names';
+import { priceAt, setPrice } from './prices';
 import { repeatGuard } from './repeats';
 import { transfer } from './transfers';
 
@@ -44,6 +45,16 @@ export function mergeClubs(draft: Draft, sheet: Sheet): void {
 const firstNameFirst = (name: string): string =>
   name.replace(/^([^,]+), (?!(?:jr|sr|ii|iii|iv)\b)([^,]+)$/i, '$2 $1');
 
+/** Returns a function that finds the active member who has a new member's name and club. */
+function createDuplicateFinder({ members }: Draft): (member: Member) => Member | undefined {
+  const index = indexNames([...members.values()]);
+  return ({ name, teamId }) =>
+    index
+      .byFullName(name)
+      .flatMap((id) => members.get(id) ?? [])
+      .find((other) => other.teamId === teamId && other.leftAfterRound === null);
+}
+
 /** Adds and updates players or coaches. Nobody is removed by being left out. */
 export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): void {
   const findMember = idLookup(draft.members);
@@ -51,15 +62,22 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
   const isRepeat = repeatGuard(draft, sheet);
   const round = sheet.round ?? (isNewSeason ? 1 : comingRound(draft));
   const idField = sheet.kind === 'players' ? 'playerId' : 'coachId';
+  const findDuplicate = createDuplicateFinder(draft);
+  const repricedNames: string[] = [];
 
   for (const entry of sheet.entries) {
     const id = entry[idField] ?? entry.id ?? missing(draft, sheet, entry, idField, 'id');
     if (id === undefined || isRepeat(entry, id, idField)) continue;
     const stored = findMember(id);
+    const idLocation = placeOf(sheet, entry, idField, 'id');
+    if (!stored && !isNewSeason && !sheet.headers.name && !sheet.headers.lastName) {
+      fail(draft.report, idLocation, `${quote(id)} is in no roster of season ${draft.rules.id}.`);
+      continue;
+    }
     if (stored && isPlayer(stored) !== (sheet.kind === 'players')) {
       fail(
         draft.report,
-        placeOf(sheet, entry, idField, 'id'),
+        idLocation,
         `A player and a coach can't share the id of ${described(stored)}.`,
       );
       continue;
@@ -83,13 +101,39 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
         position: entry.position ?? (stored && isPlayer(stored) ? stored.position : null),
       }),
     };
+    const duplicate = !stored && findDuplicate(member);
+    if (duplicate)
+      fail(
+        draft.report,
+        idLocation,
+        `${described(duplicate)} is in the roster already. Use his id, or another name for a namesake.`,
+      );
+    if (stored && !haveCommonWord(member.name, stored.name))
+      warn(
+        draft.report,
+        idLocation,
+        `${described(stored)} is renamed ${member.name}. Someone new needs an id of his own.`,
+      );
     draft.members.set(member.id, member);
     if (teamId && teamId !== member.teamId)
       transfer(draft, member, teamId, round, placeOf(sheet, entry, 'teamId'));
     if (entry.teamId ?? entry.teamName) draft.rostered.add(member.id);
-    if (entry.price !== undefined && !draft.prices.get(member.id)?.length)
-      setPrice(draft, member, round, toTenths(entry.price));
+
+    if (entry.price === undefined) continue;
+    const tenths = toTenths(entry.price);
+    if (draft.prices.get(member.id)?.length) {
+      // A season directory has opening prices, which must not replace later ones.
+      if (sheet.inSeasonFolder || priceAt(draft, member, round)?.tenths === tenths) continue;
+      repricedNames.push(member.name);
+    }
+    setPrice(draft, member, round, tenths);
   }
+  if (repricedNames.length > 0)
+    warn(
+      draft.report,
+      placeOf(sheet, undefined, 'price'),
+      `This roster changes round ${round}'s price of ${someOf(repricedNames)}.`,
+    );
 }
 
 /** A club's new coach ends the time of the one before, unless the file says when that was. */

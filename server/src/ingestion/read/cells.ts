@@ -71,11 +71,14 @@ const whole =
   (column) =>
     v.pipe(decimal(min, max)(column), v.integer('is not a whole number'));
 
-function oneOf<Value extends string>(words: Record<Value, string[]>): Cell<Value> {
+function oneOf<Value extends string>(
+  words: Record<Value, string[]>,
+  message = `is not one of: ${Object.keys(words).join(', ')}`,
+): Cell<Value> {
   const values = Object.keys(words) as Value[];
   const find = (word: string): Value | undefined =>
     values.find((value) => value === word || words[value].includes(word));
-  return () => reading((cell) => find(foldName(cell)), `is not one of: ${values.join(', ')}`);
+  return () => reading((cell) => find(foldName(cell)), message);
 }
 
 const yesOrNo: Cell<boolean> = (column) =>
@@ -177,13 +180,16 @@ export const CELLS = {
   overtimes: whole(0, 10),
   deadline: moment,
   gameDays: days,
-  status: oneOf({
-    out: ['injured', 'suspended', 'inactive', 'out for season', 'out indefinitely'],
-    doubtful: ['game time decision', 'gtd', 'questionable', 'day to day', 'uncertain'],
-    fit: ['available', 'active', 'healthy', 'probable'],
-    scheduled: ['played', 'final', 'finished', 'moved', 'rescheduled', 'confirmed'],
-    cancelled: ['canceled'],
-  }),
+  status: oneOf(
+    {
+      out: ['injured', 'suspended', 'inactive', 'out for season', 'out indefinitely'],
+      doubtful: ['game time decision', 'gtd', 'questionable', 'day to day', 'uncertain'],
+      fit: ['available', 'active', 'healthy', 'probable'],
+      scheduled: ['played', 'final', 'finished', 'moved', 'rescheduled', 'confirmed'],
+      cancelled: ['canceled'],
+    },
+    'is no status: a player is out, doubtful or fit, and a game is scheduled (with its new tipOff, if postponed) or cancelled',
+  ),
   note: text(LIMITS.cellLength),
   price,
   oldPrice: price,

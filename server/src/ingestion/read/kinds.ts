@@ -58,6 +58,14 @@ export const KINDS = {
 
 export type Kind = keyof typeof KINDS;
 
+/** The first match wins, so `player-prices.csv` is a price list. */
+const NAME_PATTERNS = [
+  { kind: 'box scores', pattern: /score|stats|statistics|points/i },
+  { kind: 'prices', pattern: /price|credit/i },
+  { kind: 'injuries', pattern: /injur|status|availab/i },
+  { kind: 'roster', pattern: /player|coach|roster|signing/i },
+] as const;
+
 /** The columns decide. The name only settles what they leave open. */
 export function kindOf(fields: Field[], name: string): Kind | undefined {
   const has = (...any: Field[]): boolean => any.some((field) => fields.includes(field));
@@ -70,16 +78,19 @@ export function kindOf(fields: Field[], name: string): Kind | undefined {
     if (has('gameId', 'homeTeamId', 'awayTeamId', 'homeScore', 'tipOff')) return 'games';
   }
   if (has('playerId', 'coachId', 'id', 'name', 'lastName')) {
-    if (has('fantasyPoints', 'minutes')) return 'box scores';
-    const isRoster =
-      has('playerId', 'coachId') && has('name', 'lastName') && has('teamId') && !has('round');
-    if (has('price') && isRoster && /players|coaches|roster|signing/i.test(name)) return roster;
+    const namedKind = NAME_PATTERNS.find(({ pattern }) => pattern.test(name))?.kind;
+    const hasRosterColumns =
+      has('playerId', 'coachId', 'id') && has('name', 'lastName') && has('teamId') && !has('round');
+
+    if (has('minutes')) return 'box scores';
+    // The fantasy points in a price list are a season average.
+    if (namedKind === 'prices' && has(...PRICE)) return 'prices';
+    if (namedKind === 'injuries' && has('status')) return 'injuries';
+    if (has('fantasyPoints')) return 'box scores';
+    if (namedKind === 'roster' && hasRosterColumns && has('price', 'status')) return roster;
     if (has(...PRICE)) return 'prices';
     if (has(...STATISTICS)) return 'box scores';
-    if (has('status'))
-      return isRoster && /players|coaches|roster/i.test(name) && !/injur/i.test(name)
-        ? roster
-        : 'injuries';
+    if (has('status')) return 'injuries';
   }
   if (!has('playerId', 'position') && has('teamId', 'id')) {
     if (has('shortName', 'color') || /teams|clubs/i.test(name)) return 'clubs';
