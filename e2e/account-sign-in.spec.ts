@@ -1,4 +1,5 @@
-import { getButton, getNotice } from './locators';
+import { getButton, getGroup, getNotice } from './locators';
+import { openTab } from './steps';
 import { expect, test } from './support/fixtures';
 
 const EMAIL = 'ada@example.com';
@@ -78,3 +79,20 @@ test('a used link leaves a signed-in manager in the app', async ({ page, world, 
   await expect(getNotice(page, `already signed in as ${user.email}`)).toBeVisible();
   await expect(getButton(page, 'Record your team')).toBeVisible();
 });
+
+for (const [choice, expectedEmail] of [
+  ['Cancel', EMAIL],
+  ['Switch', 'other@example.com'],
+]) {
+  test(`another account’s link asks first, and ${choice} leaves ${expectedEmail} signed in`, async ({
+    page,
+    world,
+  }) => {
+    await world.openAs(page, await world.signIn('free', EMAIL));
+    await expectOnboarding(page);
+    await world.openAs(page, await world.signIn('free', 'other@example.com'));
+    await getButton(page, choice).click();
+    await openTab(page, 'Settings');
+    await expect(getGroup(page, 'Account')).toContainText(expectedEmail);
+  });
+}

@@ -8,9 +8,10 @@ import { goBack, type ScreenProps } from '../../navigation/routes';
 import { ConsentToggle } from '../../parts/consent-toggle';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
+import { confirm } from '../../ui/sheet';
 import { Notice, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { tell } from '../../ui/toasts';
+import { tell, tellFailure } from '../../ui/toasts';
 import { EmailSignIn } from './email-sign-in';
 import { Page } from './page';
 
@@ -32,9 +33,24 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
     else navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Onboarding' }] });
   };
 
+  /** Anyone can send a manager a link, so it replaces a signed-in account only after confirmation. */
+  const completeLinkSignIn = async (signedIn: SignedIn): Promise<void> => {
+    const currentUser = session.state.getState().user;
+    if (!currentUser || currentUser.id === signedIn.user.id) return completeSignIn(signedIn);
+    goBack(navigation);
+    confirm(
+      'Switch account?',
+      `This link is for ${signedIn.user.email}. Switching signs you out of your current account.`,
+      {
+        label: 'Switch',
+        onPress: () => session.signIn(signedIn).then(refresh, tellFailure),
+      },
+    );
+  };
+
   const { mutate: openLink, ...link } = useMutation({
     mutationFn: (token: string) =>
-      session.call('verifyEmailSignIn', { input: { token } }).then(completeSignIn),
+      session.call('verifyEmailSignIn', { input: { token } }).then(completeLinkSignIn),
     // A used link comes again on a second tap, and when Android restores the app from its recents.
     onError(error) {
       const current = session.state.getState();
