@@ -57,7 +57,9 @@ export const createReport = (dryRun = false): Report => ({
 });
 
 function note(report: Report, list: 'errors' | 'warnings', finding: Finding): void {
-  if (report[list].length < MAX_FINDINGS[list]) report[list].push(finding);
+  // The few warnings about the whole batch, such as an unprocessed round, are never omitted.
+  const isBatchWarning = list === 'warnings' && finding.file === undefined;
+  if (isBatchWarning || report[list].length < MAX_FINDINGS[list]) report[list].push(finding);
   else report.omitted[list] += 1;
 }
 

@@ -1,11 +1,11 @@
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { rowsById } from '../../season/clubs';
 import type { SeasonData } from '../../season/data';
 import type { Batch } from '../read/batch';
 import { placeOf, type Sheet } from '../read/sheet';
-import { fail, quote, type Report } from '../report';
+import { fail, quote, warn, type Report } from '../report';
 import { emptySeason } from './draft';
-import { findSeason, createHintResolver, type Hints } from './hints';
+import { createHintResolver, findSeason, yearsIn, type Hints } from './hints';
 import { mergeSeason, type MergedSeason } from './season';
 
 export interface MergeOptions extends Hints {
@@ -25,8 +25,32 @@ function noSuchSeason(name: string | undefined, seasons: SeasonData[]): string {
   if (seasons.length === 0) return 'No season is loaded. Import a folder with a season.json first.';
   const ids = seasons.map(({ rules }) => rules.id).join(', ');
   return name === undefined
-    ? `Nothing says which season this is. Pass --season with one of: ${ids}.`
+    ? `Nothing says which season this is. Import it alone, or pass --season with one of: ${ids}.`
     : `Season ${quote(name)} is not loaded, only ${ids}. Import its folder first.`;
+}
+
+/**
+ * The season of files that name none: that of the batch's season file, or else the current one.
+ * Undefined if it is ambiguous, because the batch has several seasons or an earlier one.
+ */
+function getDefaultSeasonId(batch: Batch, seasons: SeasonData[]): string | undefined {
+  const current = oldestFirst(seasons).at(-1);
+  const [batchSeasonId, ...otherIds] = new Set(batch.seasons.map(({ rules }) => rules?.id));
+  if (otherIds.length > 0) return undefined;
+  const batchSeason = seasons.find(({ rules }) => rules.id === batchSeasonId);
+  if (!batchSeason) return (current ?? seasons.at(-1))?.rules.id;
+  if (!current || batchSeason === current) return batchSeasonId;
+
+  const batchTimes = batch.sheets
+    .filter(({ kind }) => kind === 'games' || kind === 'deadlines')
+    .flatMap(({ entries }) =>
+      entries.flatMap((entry) => entry.tipOff ?? entry.date ?? entry.deadline ?? []),
+    )
+    .map(({ day }) => Date.parse(day));
+  const storedTimes = batchSeason.rounds.map(({ deadline }) => deadline.getTime());
+  const [seasonTime = Infinity] = [...storedTimes, ...batchTimes];
+  const isEarlier = current.rounds.every(({ deadline }) => seasonTime < deadline.getTime());
+  return isEarlier ? undefined : batchSeasonId;
 }
 
 /** The batch's sheets, split where their rows are of several seasons. Each summary names its own. */
@@ -40,12 +64,7 @@ function sortIntoSeasons(
     batch.seasons.map(({ source, rules }) => [dirname(source.path), rules?.id]),
   );
   const resolveHints = createHintResolver(batch.sheets, options, report);
-  // With one season directory in the batch, that season is the default. With several there is none.
-  const [batchSeason] = seasonsByDirectory.values();
-  const defaultSeason =
-    seasonsByDirectory.size > 1
-      ? undefined
-      : (batchSeason ?? (oldestFirst(seasons).at(-1) ?? seasons.at(-1))?.rules.id);
+  const defaultSeason = getDefaultSeasonId(batch, seasons);
 
   return batch.sheets.flatMap((read) => {
     const directory = dirname(read.source.path);
@@ -88,6 +107,13 @@ export function mergeBatch(
   const seasons = new Map(stored.map((season) => [season.rules.id, season]));
   for (const { source, rules } of batch.seasons) {
     if (!rules) continue;
+    const directoryYears = yearsIn(basename(dirname(source.path)));
+    if (directoryYears && directoryYears !== (yearsIn(rules.id) ?? directoryYears))
+      warn(
+        report,
+        { file: source.label },
+        `Its folder says ${directoryYears} and its id says ${rules.id}: the id was used.`,
+      );
     seasons.set(rules.id, { ...(seasons.get(rules.id) ?? emptySeason(rules)), rules });
     const file = { file: source.label, takenFor: 'rules', seasonId: rules.id };
     report.files.push({ ...file, rounds: [], rows: 1, used: [], ignored: [] });

@@ -10,7 +10,7 @@ export interface Hints {
 }
 
 /** "2025-26" for "2025/2026" or "stats_2025-26.csv". */
-function yearsIn(text: string): string | undefined {
+export function yearsIn(text: string): string | undefined {
   const spans = [...text.matchAll(/(?<!\d)20(\d\d)[-_/–](?:20)?(\d\d)(?!\d)/g)];
   const [, from, to] =
     spans.find(([, first, second]) => Number(second) === Number(first) + 1) ?? [];
@@ -37,6 +37,16 @@ function parseRoundInName({ kind }: Sheet, name: string, isShared: boolean): Rou
   if (digits === undefined) return undefined;
   const isNextRound = qualifier === 'after' && kind !== 'box scores' && kind !== 'games';
   return { round: Number(digits) + (isNextRound ? 1 : 0), isRoundShared: isShared && !qualifier };
+}
+
+/** The season in the name of a file's directory or, for a round's directory, of its parent. */
+function parseSeasonInPath(path: string): string | undefined {
+  const directory = dirname(path);
+  const name = basename(directory);
+  return (
+    yearsIn(name) ??
+    (ROUND_IN_NAME.test(name.toLowerCase()) ? parseSeasonInPath(directory) : undefined)
+  );
 }
 
 /**
@@ -77,8 +87,8 @@ export function createHintResolver(
       round: selectHint(nameHint?.round, options.round),
       isRoundShared: nameHint?.isRoundShared ?? true,
       season:
-        selectHint(yearsIn(name) ?? directorySeason, options.season) ??
-        yearsIn(basename(dirname(path))),
+        selectHint(yearsIn(sheet.part ?? '') ?? yearsIn(name) ?? directorySeason, options.season) ??
+        parseSeasonInPath(path),
     };
   };
 }

@@ -10,6 +10,7 @@ import {
   RULES,
   shortLines,
   tenthsOf,
+  workbook,
 } from '../test/league';
 
 let season;
@@ -190,9 +191,46 @@ describe('the season of a file', () => {
     ['a.json', shortLines(1), { season: '2029/2030' }, '2029-30'],
     ['scores_2029-30.json', shortLines(1), {}, '2029-30'],
     ['2029-30/scores.json', shortLines(1), {}, '2029-30'],
+    ['2029-30/round-1/scores.json', shortLines(1), {}, '2029-30'],
+    [
+      'prices.xlsx',
+      workbook({
+        '2029-30': [
+          ['playerId', 'price'],
+          ['a1', 9],
+        ],
+      }),
+      {},
+      '2029-30',
+    ],
     ['ids.json', shortLines(1).replaceAll('r_1', '2029-30-r1'), { season: '2030-31' }, '2029-30'],
   ])('%s, case %#', async (name, content, options, id) => {
     expect((await imported(both, { [name]: content }, options)).rules.id).toBe(id);
+  });
+
+  test('is not guessed beside the directory of an earlier season', async () => {
+    const { report } = await attempt(both, {
+      'history/season.json': JSON.stringify({ ...RULES, id: '2028-29' }),
+      'history/rounds.csv': csv('round,deadline', '1,2028-10-01T18:00Z'),
+      'injuries.csv': csv('playerId,status', 'a1,out'),
+    });
+    expect(report.errors).toMatchObject([
+      { file: 'injuries.csv', cause: expect.stringContaining('Nothing says which season') },
+    ]);
+  });
+
+  test('is that of a new season’s directory in the same batch', async () => {
+    const { rules, teams } = await imported(both, {
+      'next/season.json': JSON.stringify({ ...RULES, id: '2031-32' }),
+      'next/rounds.csv': csv('round,deadline', '1,2031-10-01T18:00Z'),
+      'teams.csv': FOLDER['teams.csv'],
+    });
+    expect([rules.id, teams.length]).toEqual(['2031-32', 6]);
+  });
+
+  test('a copied season file with the old id gives a warning', async () => {
+    const { text } = await attempt(both, { '2031-32/season.json': FOLDER['season.json'] });
+    expect(text).toContain('Its folder says 2031-32 and its id says 2030-31');
   });
 
   test('a file of a season that is not loaded never lands in the current one', async () => {

@@ -87,6 +87,14 @@ describe('a round', () => {
     expect(attempted).toEqual([]);
   });
 
+  test('is reported as unprocessed however many other warnings there are', async () => {
+    const unknownRows = Array.from({ length: 120 }, (_, index) => `x${index},DNP,0`);
+    const { text } = await attempt(fresh, {
+      'round-1.csv': csv('playerId,MIN,FPT', 'a1,20,7', unknownRows),
+    });
+    expect(text).toContain('Round 1 is not processed yet');
+  });
+
   test('keeps a passed deadline when fixtures change, unless rounds.csv moves it', async () => {
     const later = csv('gameId,tipOff', 'g1AB,2030-10-01T20:00:00Z', 'g2AC,2030-10-08T20:00:00Z');
     const deadlines = ({ rounds }) =>

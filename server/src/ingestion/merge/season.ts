@@ -88,7 +88,7 @@ export function mergeSeason(
     warn(
       report,
       {},
-      `Season ${stored.rules.id} is not shown until it has a games.csv or a rounds.csv.`,
+      `Season ${stored.rules.id} is not shown until it has a games.csv or a rounds.csv. Import its other files with --season ${stored.rules.id}.`,
     );
   const season = { ...closeDraft(draft), pricesAt: stored.pricesAt, injuriesAt: stored.injuriesAt };
   return {
