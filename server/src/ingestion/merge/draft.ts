@@ -34,6 +34,8 @@ export interface Draft {
   lines: Map<string, StatLine[]>;
   /** By player or coach. */
   prices: Map<string, PriceRow[]>;
+  /** The price list of this batch that each price came from. */
+  priceFiles: Map<PriceRow, string>;
   injuryLists: Map<number, InjuryList>;
   aliases: Map<string, AliasRow>;
   /** Those whose club a roster in this batch states, so that no other row moves them. */
@@ -74,6 +76,7 @@ export const openDraft = (season: SeasonData, now: number, report: Report): Draf
   games: byId(season.games),
   lines: rowsById(season.statLines, (line) => line.playerId),
   prices: rowsById(season.prices, (price) => price.entityId),
+  priceFiles: new Map(),
   injuryLists: new Map(season.injuryLists.map((list) => [list.round, list])),
   aliases: new Map(season.aliases.map((alias) => [aliasKey(alias), alias])),
   rostered: new Set(),

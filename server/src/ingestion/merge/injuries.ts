@@ -74,6 +74,7 @@ function readInjuryLists(draft: Draft, sheet: Sheet, fallback: number): Map<numb
 
 /** A list replaces its round's. Within a batch the newest wins, and lists of one date add up. */
 export function mergeInjuries(draft: Draft, sheets: Sheet[]): void {
+  const latestStoredRound = Math.max(0, ...draft.injuryLists.keys());
   const dates = new Map<number, number | undefined>();
   const dated = sheets.map((sheet) => ({ sheet, date: listDate(draft, sheet) }));
   for (const { sheet, date } of dated.sort(
@@ -91,5 +92,12 @@ export function mergeInjuries(draft: Draft, sheets: Sheet[]): void {
       dates.set(round, date);
       noteRound(sheet, round);
     }
+    const listRound = Math.max(...sheet.summary.rounds);
+    if (sheet.summary.rounds.length > 0 && listRound < latestStoredRound && !sheet.inSeasonFolder)
+      warn(
+        draft.report,
+        placeOf(sheet),
+        `It is the list for round ${listRound}, so that of round ${latestStoredRound} stays the latest.`,
+      );
   }
 }

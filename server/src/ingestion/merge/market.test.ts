@@ -41,6 +41,23 @@ describe('prices', () => {
     expect(await imported(season, table(12))).toEqual(season);
   });
 
+  test('that replace those of a processed round give a warning', async () => {
+    const { text } = await attempt(played, {
+      'prices-round-1.csv': csv('playerId,price', 'a1,11'),
+    });
+    expect(text).toContain('It replaces 1 price of the market before round 1, already processed.');
+  });
+
+  test('that differ between two files of a batch give a warning', async () => {
+    const { report } = await attempt(played, {
+      'prices (1).csv': csv('playerId,price', 'a1,11', 'a2,9'),
+      'prices.csv': csv('playerId,price', 'a1,12', 'a2,9'),
+    });
+    expect(report.warnings).toMatchObject([
+      { file: 'prices.csv', cause: 'It replaces 1 price from prices (1).csv.' },
+    ]);
+  });
+
   test('may come as an old and a new price', async () => {
     const change = { playerId: 'a1', roundId: 'r_1', oldPrice: 9.9, newPrice: 10.3 };
     expect(
@@ -75,6 +92,12 @@ describe('an injury list', () => {
     expect(
       injured(await imported(first, { 'x.csv': list('b1'), 'y.csv': list('c1') }), before(2)),
     ).toEqual(['b1', 'c1']);
+  });
+
+  test('that is dated before the stored list gives a warning', async () => {
+    const season = await imported(played, { 'injuries.csv': list('a1') });
+    const { text } = await attempt(season, { 'injuries-2030-09-20.csv': list('b1') });
+    expect(text).toContain('It is the list for round 1, so that of round 2 stays the latest.');
   });
 
   test('belongs to the first deadline after its date, and the newer of two wins', async () => {

@@ -1,7 +1,8 @@
+import { formatCount } from '@fba/core/format-count';
 import { toTenths } from '@fba/core/rules/money';
 import type { PriceRow } from '../../season/data';
 import { ignoreColumn, noteRound, placeOf, type Entry, type Sheet } from '../read/sheet';
-import { warn } from '../report';
+import { formatRounds, someOf, warn } from '../report';
 import { clubIn, comingRound, replaceRow, type Draft, type Member } from './draft';
 import { createMatcher, skip } from './matching';
 import { repeatGuard } from './repeats';
@@ -22,11 +23,13 @@ export function setPrice(
   round: number,
   tenths: number,
   club?: string,
-): void {
+): PriceRow {
   const stored = draft.prices.get(member.id)?.find((price) => price.round === round);
   const current = draft.members.get(member.id) ?? member;
   const teamId = club ?? stored?.teamId ?? clubIn(draft, current, round);
-  replaceRow(draft.prices, member.id, stored, { round, entityId: member.id, teamId, tenths });
+  const price = { round, entityId: member.id, teamId, tenths };
+  replaceRow(draft.prices, member.id, stored, price);
+  return price;
 }
 
 /** A row that tells how a price moved over a round. Its plain price is the one after that round. */
@@ -88,12 +91,35 @@ export function mergePriceMoves(draft: Draft, sheet: Sheet, moves: PriceMove[]):
 export const hasPriceMoves = ({ headers }: Sheet): boolean =>
   Boolean(headers.oldPrice || headers.newPrice || (headers.priceChange && !headers.price));
 
+/** Warns of replaced prices that are not routine news: another file's, or a processed round's. */
+function warnOfReplacedPrices(draft: Draft, sheet: Sheet, replacedPrices: PriceRow[]): void {
+  const location = placeOf(sheet, undefined, 'price');
+  const files = replacedPrices.flatMap((price) => draft.priceFiles.get(price) ?? []);
+  if (files.length > 0)
+    warn(
+      draft.report,
+      location,
+      `It replaces ${formatCount(files.length, 'price')} from ${someOf([...new Set(files)])}.`,
+    );
+
+  const rounds = replacedPrices
+    .map(({ round }) => round)
+    .filter((round) => draft.rounds.get(round)?.processed);
+  if (rounds.length > 0)
+    warn(
+      draft.report,
+      location,
+      `It replaces ${formatCount(rounds.length, 'price')} of the market before ${formatRounds([...new Set(rounds)])}, already processed. Prices saved after a round belong to the next one.`,
+    );
+}
+
 export function mergePrices(draft: Draft, sheet: Sheet): void {
   const match = createMatcher(draft, sheet);
   const isRepeat = repeatGuard(draft, sheet);
   const hasMoves = hasPriceMoves(sheet);
   const roundOf = marketRound(draft, sheet, hasMoves ? undefined : comingRound(draft));
   const moves: PriceMove[] = [];
+  const replacedPrices: PriceRow[] = [];
   if (!hasMoves) ignoreColumn(sheet, 'priceChange');
 
   for (const entry of sheet.entries) {
@@ -111,9 +137,14 @@ export function mergePrices(draft: Draft, sheet: Sheet): void {
     if (hasMoves) moves.push({ entry, member, round });
     else if (entry.price !== undefined) {
       const club = clubOfRow(draft, found, round, () => placeOf(sheet, entry, 'teamId'));
-      setPrice(draft, member, round, toTenths(entry.price), club);
+      const previous = priceAt(draft, member, round);
+      const price = setPrice(draft, member, round, toTenths(entry.price), club);
+      if (previous?.round === round && previous.tenths !== price.tenths)
+        replacedPrices.push(previous);
+      draft.priceFiles.set(price, sheet.summary.file);
     } else if (!entry.faulty)
       skip(draft, { place: placeOf(sheet, entry, 'price'), cause: `${member.name} has no price.` });
   }
+  warnOfReplacedPrices(draft, sheet, replacedPrices);
   mergePriceMoves(draft, sheet, moves);
 }

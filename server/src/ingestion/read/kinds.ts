@@ -60,7 +60,6 @@ export type Kind = keyof typeof KINDS;
 
 /** The first match wins, so `player-prices.csv` is a price list. */
 const NAME_PATTERNS = [
-  { kind: 'box scores', pattern: /score|stats|statistics|points/i },
   { kind: 'prices', pattern: /price|credit/i },
   { kind: 'injuries', pattern: /injur|status|availab/i },
   { kind: 'roster', pattern: /player|coach|roster|signing/i },
@@ -83,6 +82,7 @@ export function kindOf(fields: Field[], name: string): Kind | undefined {
       has('playerId', 'coachId', 'id') && has('name', 'lastName') && has('teamId') && !has('round');
 
     if (has('minutes')) return 'box scores';
+    if (has('fantasyPoints') && /score|stats|statistics|points/i.test(name)) return 'box scores';
     // The fantasy points in a price list are a season average.
     if (namedKind === 'prices' && has(...PRICE)) return 'prices';
     if (namedKind === 'injuries' && has('status')) return 'injuries';
