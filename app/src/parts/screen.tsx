@@ -77,8 +77,10 @@ export function Screen({
   const navigator = useNavigator();
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
-  // A pushed screen commits its header first, so that its transition starts without delay.
-  const Content = tab ? Fragment : Deferred;
+  // Deferring the content starts a pushed screen's transition sooner, and lets a tap interrupt the
+  // render of a tab that is preloading.
+  const [isMountedAsActiveTab] = useState(() => tab && navigator.isFocused());
+  const Content = isMountedAsActiveTab ? Fragment : Deferred;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: tab ? 0 : bottom }]}>
