@@ -2,10 +2,11 @@ import { basename } from 'node:path';
 import { formatCount } from '@fba/core/format-count';
 import type { Database, Tables } from '../db/connection';
 import { inTurn } from '../db/in-turn';
+import { loadScores } from '../season/load';
 import { mergeBatch, oldestFirst, type MergeOptions } from './merge/batch';
 import { readBatch, type Batch } from './read/batch';
 import { createReport, formatReport, formatRounds, printable, type Report } from './report';
-import { seasonChange } from './store/differences';
+import { seasonChange, type SeasonChange } from './store/differences';
 import { roundsToForecast, writeForecasts } from './store/forecasts';
 import { loadSeasons, markAttempted, raiseDataVersion, writeSeason } from './store/seasons';
 
@@ -31,9 +32,13 @@ async function importBatch(
     for (const { season, attempted } of merged) await markAttempted(db, season.rules.id, attempted);
   if (!report.ok) return;
 
-  const changes = merged.flatMap(
-    ({ season }) => seasonChange(stored.get(season.rules.id), season, now) ?? [],
-  );
+  const changes: SeasonChange[] = [];
+  for (const { season } of merged) {
+    const previous = stored.get(season.rules.id);
+    const scores = await loadScores(trx, season.rules.id);
+    const change = seasonChange(previous && { ...previous, scores }, season, now);
+    if (change) changes.push(change);
+  }
   for (const { season } of changes) stored.set(season.rules.id, season);
   const seasons = oldestFirst([...stored.values()]);
   const current = seasons.at(-1);

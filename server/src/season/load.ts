@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/connection';
-import { LIST_KEYS, type RoundForecast, type SeasonData, type SeasonList } from './data';
+import {
+  LIST_KEYS,
+  type RoundForecast,
+  type ScoreRow,
+  type SeasonData,
+  type SeasonList,
+} from './data';
 
 /** The seasons that have rounds, oldest first: the last is the current one. */
 export async function seasonIds(db: Database): Promise<string[]> {
@@ -31,7 +37,8 @@ async function loadList(db: Database, seasonId: string, list: SeasonList): Promi
   return rows;
 }
 
-export async function loadSeason(db: Database, id: string): Promise<SeasonData> {
+/** Loads a season with `scores` empty. They are its longest list, and derived from the others. */
+export async function loadSeasonWithoutScores(db: Database, id: string): Promise<SeasonData> {
   const season = await db
     .selectFrom('seasons')
     .select(['rules', 'pricesAt', 'injuriesAt'])
@@ -39,8 +46,16 @@ export async function loadSeason(db: Database, id: string): Promise<SeasonData> 
     .executeTakeFirstOrThrow();
   const lists: Record<string, unknown[]> = {};
   for (const list of Object.keys(LIST_KEYS) as SeasonList[])
-    lists[list] = await loadList(db, id, list);
+    lists[list] = list === 'scores' ? [] : await loadList(db, id, list);
   return { ...season, ...lists } as SeasonData;
+}
+
+export async function loadScores(db: Database, seasonId: string): Promise<ScoreRow[]> {
+  return (await loadList(db, seasonId, 'scores')) as ScoreRow[];
+}
+
+export async function loadSeason(db: Database, id: string): Promise<SeasonData> {
+  return { ...(await loadSeasonWithoutScores(db, id)), scores: await loadScores(db, id) };
 }
 
 export interface StoredForecast extends RoundForecast {

@@ -2,15 +2,16 @@ import { chunk, snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/connection';
 import { LIST_KEYS, type SeasonData } from '../../season/data';
-import { loadSeason } from '../../season/load';
+import { loadSeasonWithoutScores } from '../../season/load';
 import type { ListChange, Row, SeasonChange } from './differences';
 
 const ROWS_A_STATEMENT = 5000;
 
+/** Every stored season, without scores: neither merging nor forecasting reads them. */
 export async function loadSeasons(db: Database): Promise<SeasonData[]> {
   const seasons: SeasonData[] = [];
   for (const { id } of await db.selectFrom('seasons').select('id').orderBy('id').execute())
-    seasons.push(await loadSeason(db, id));
+    seasons.push(await loadSeasonWithoutScores(db, id));
   return seasons;
 }
 
