@@ -29,6 +29,16 @@ function noSuchSeason(name: string | undefined, seasons: SeasonData[]): string {
     : `Season ${quote(name)} is not loaded, only ${ids}. Import its folder first.`;
 }
 
+/** A time within `season`: its first stored deadline, or else the first date in `batch`'s calendar. */
+function findSeasonTime({ rounds }: SeasonData, batch: Batch): number | undefined {
+  if (rounds[0]) return rounds[0].deadline.getTime();
+  const [firstDate] = batch.sheets
+    .filter(({ kind }) => kind === 'games' || kind === 'deadlines')
+    .flatMap(({ entries }) => entries)
+    .flatMap((entry) => entry.tipOff ?? entry.date ?? entry.deadline ?? []);
+  return firstDate && Date.parse(firstDate.day);
+}
+
 /**
  * The season of files that name none: that of the batch's season file, or else the current one.
  * Undefined if it is ambiguous, because the batch has several seasons or an earlier one.
@@ -41,14 +51,7 @@ function getDefaultSeasonId(batch: Batch, seasons: SeasonData[]): string | undef
   if (!batchSeason) return (current ?? seasons.at(-1))?.rules.id;
   if (!current || batchSeason === current) return batchSeasonId;
 
-  const batchTimes = batch.sheets
-    .filter(({ kind }) => kind === 'games' || kind === 'deadlines')
-    .flatMap(({ entries }) =>
-      entries.flatMap((entry) => entry.tipOff ?? entry.date ?? entry.deadline ?? []),
-    )
-    .map(({ day }) => Date.parse(day));
-  const storedTimes = batchSeason.rounds.map(({ deadline }) => deadline.getTime());
-  const [seasonTime = Infinity] = [...storedTimes, ...batchTimes];
+  const seasonTime = findSeasonTime(batchSeason, batch) ?? Infinity;
   const isEarlier = current.rounds.every(({ deadline }) => seasonTime < deadline.getTime());
   return isEarlier ? undefined : batchSeasonId;
 }

@@ -15,8 +15,15 @@ function separatorOf(text: string): string | undefined {
   return SEPARATORS[known.indexOf(Math.max(...known))];
 }
 
+/** A spreadsheet may save a million empty rows after its data. They don't count towards the limit. */
+function trimTrailingEmptyRows(text: string): string {
+  const lastValueIndex = text.search(/[^\s,;|][\s,;|]*$/);
+  const rowEndIndex = text.indexOf('\n', lastValueIndex);
+  return rowEndIndex === -1 ? text : text.slice(0, rowEndIndex + 1);
+}
+
 export function csvTables(raw: string): Table[] {
-  const text = raw.replace(/\r+\n?/g, '\n');
+  const text = trimTrailingEmptyRows(raw.replace(/\r+\n?/g, '\n'));
   const { data, errors, meta } = Papa.parse<string[]>(text, {
     delimiter: separatorOf(text),
     newline: '\n',

@@ -46,6 +46,8 @@ describe('errors', () => {
       ['a.csv', `${CLEAN}"a2,1`, 'A quotation mark in row 4 is not closed'],
       ['a.csv', csv('playerId,price,Price', 'a1,5,6'), 'Two columns have this header'],
       ['a.csv', csv('playerId,FPT', 'a1,5'), 'Nothing says which round this is'],
+      ['a.csv', csv('gameId,tipOff', 'g9,2030-11-28T19:45Z'), 'has no game "g9"'],
+      ['a.csv', csv('gameId,status', 'g2AC,postponed'), 'with its new tipOff, if postponed'],
       ['round-1.csv', csv('playerId,GP,FPT', 'a1,4,5'), 'this table covers more than one round'],
       ['a.json', JSON.stringify(RECORDS).slice(0, -9), 'It is not valid JSON'],
       ['a.json', '{\n"playerId": "a1",\n}', 'property name in line 3.'],

@@ -31,6 +31,7 @@ describe('the same stat lines', () => {
       'a.csv',
       `\n\n${CLEAN.replaceAll(',', ' , ').replaceAll('\n', '\n,,,,\n')}`,
     ],
+    ['more trailing empty rows than the row limit', 'a.csv', CLEAN + ',,,,\n'.repeat(250_000)],
     ['a title with commas', 'a.csv', `sep=;\nScores, round 1, final, checked\n\n${semicolons}`],
     ['a repeated header and a total', 'a.csv', `${CLEAN}${HEADER}\nTotal,,28.25,14,19.9\n`],
     [
