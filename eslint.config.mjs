@@ -96,6 +96,12 @@ export default defineConfig(
             'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: `Iterator helpers: ${notOnHermes}`,
         },
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal[value=/./]'].map(
+          (text) => ({
+            selector: `JSXElement[openingElement.name.name!=/^(Text|Notice|AdviceRow)$/] > ${text}`,
+            message: 'A browser renders text outside <Text>, but React Native reports an error.',
+          }),
+        ),
       ],
     },
   },

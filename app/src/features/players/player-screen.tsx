@@ -67,7 +67,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
       title={name}
       subtitle={dotted(SLOT_NAMES[player.position], team?.name)}
       emblem={<Jersey club={team} size={40} />}
-      aside={<Pill {...health} />}
+      aside={leftAfterRound === null ? <Pill {...health} /> : <Pill label="Left" />}
       footer={
         <Row>
           <Button
@@ -91,7 +91,6 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
       <ProjectionCard member={player} />
       <FormCard log={log} />
       <Deferred>
-        {' '}
         <PriceCard member={player} />
         <Averages log={log} />
         <GameLog log={log} />
