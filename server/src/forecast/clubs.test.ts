@@ -67,6 +67,10 @@ describe('defense', () => {
     },
   );
 
+  test('before any game, all clubs share the middle rank', () => {
+    expect(forecastRound(demo, 1).defense.map(({ rank }) => rank)).toEqual(Array(60).fill(10));
+  });
+
   test('a club that concedes to every center ranks last against centers', () => {
     expect(findRating(forecastRound(boostCenters(isAgainstClub), ROUND), 'center').rank).toBe(20);
   });

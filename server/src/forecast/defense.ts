@@ -12,12 +12,16 @@ export function rateDefenses({ model, season, round, clubs }: RoundContext): Def
   return POSITIONS.flatMap((position) => {
     const leagueRate = model.positionRates[position].mean;
     const strongestFirst = sortBy([...clubs.values()], [(club) => club.allowedRates[position]]);
-    return strongestFirst.map(({ teamId, allowedRates }, index) => ({
+    const rates = strongestFirst.map((club) => club.allowedRates[position]);
+    // Tied clubs, as before the first game, share their middle rank.
+    const getRank = (rate: number): number =>
+      1 + Math.floor((rates.indexOf(rate) + rates.lastIndexOf(rate)) / 2);
+    return strongestFirst.map(({ teamId, allowedRates }) => ({
       teamId,
       roundId: roundId(season.rules.id, round.number),
       position,
       pointsAllowedPer40: roundTo(GAME_MINUTES * (leagueRate + allowedRates[position]), 1),
-      rank: index + 1,
+      rank: getRank(allowedRates[position]),
     }));
   });
 }
