@@ -1,4 +1,4 @@
-import { foldName, surnameOf } from './names';
+import { createShortNames, foldName, surnameOf } from './names';
 
 test.each([
   ['Kerem Aydın', 'kerem aydin'],
@@ -23,7 +23,25 @@ test.each([
   ['Tiago Serrano', 'Serrano'],
   ['Nuno De Sousa', 'De Sousa'],
   ['Sean O’Rourke Jr.', 'O’Rourke Jr.'],
+  ['Nuno J De Sousa', 'De Sousa'],
   ['Marquinhos', 'Marquinhos'],
 ])('surnameOf(%j) is %j', (name, expected) => {
   expect(surnameOf(name)).toBe(expected);
+});
+
+test.each([
+  [
+    ['Ada Vidal', 'Chris Jones'],
+    ['Vidal', 'Jones'],
+  ],
+  [
+    ['Kai Jones', 'Chris Jones'],
+    ['K. Jones', 'C. Jones'],
+  ],
+  [
+    ['Kai Jones', 'Chris Jones', 'Carl Jones'],
+    ['K. Jones', 'Chris Jones', 'Carl Jones'],
+  ],
+])('the short names of %j are %j', (names, expected) => {
+  expect([...createShortNames(names).values()]).toEqual(expected);
 });

@@ -2,7 +2,7 @@ import type { Selection } from '@fba/core/api/lineups';
 import { planGameDays } from '@fba/core/game-day/plan';
 import type { Step } from '@fba/core/game-day/steps';
 import type { Market } from '@fba/core/rules/almanac';
-import type { Projections } from '@fba/core/rules/outlook';
+import { expectedPoints, type Projections } from '@fba/core/rules/outlook';
 import { startersOf } from '@fba/core/rules/roles';
 import { sameSelection } from '@fba/core/rules/squad';
 import { useMemo, type ReactElement } from 'react';
@@ -10,49 +10,44 @@ import { useSeason } from '../data/season';
 import { Button } from '../ui/button';
 import { Pill } from '../ui/figures';
 import { figure, signed, weekday } from '../ui/format';
+import { ArrowUpDown, Crown } from '../ui/icons';
 import { Card, Column } from '../ui/layout';
 import { Text } from '../ui/text';
+import { AdviceRow } from './advice-row';
 import { shortNameOf } from './words';
-
-function Advice({
-  who,
-  under,
-  move,
-  whom,
-}: {
-  who: string;
-  under: number;
-  move: string;
-  whom: string;
-}): ReactElement {
-  return (
-    <Text>
-      {who} under <Text kind="strong">{figure(under, 0)}</Text>: {move}{' '}
-      <Text kind="strong">{whom}</Text>
-    </Text>
-  );
-}
 
 function AfterDay({ step: { afterDay, armband, swaps } }: { step: Step }): ReactElement {
   const season = useSeason();
   const name = (id: string): string => shortNameOf(season, id);
+  const formatCondition = (subject: string, under: number): string =>
+    `if ${subject} scored under ${figure(under, 0)}`;
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Text kind="label" tone="quiet">{`After ${weekday(afterDay)}’s games`}</Text>
       {armband && (
-        <Advice
-          who={armband.captainId ? name(armband.captainId) : 'Captain'}
-          under={armband.under}
-          move="move the armband to"
-          whom={name(armband.toId)}
-        />
+        <AdviceRow
+          icon={Crown}
+          note={formatCondition(
+            armband.captainId ? name(armband.captainId) : 'your captain',
+            armband.under,
+          )}
+        >
+          Move the armband to <Text kind="strong">{name(armband.toId)}</Text>
+        </AdviceRow>
       )}
       {swaps.map(({ outIds, anyone, under, inId }, index) => {
         const outNames = outIds.map(name).join(', ');
-        const rank = index === 0 ? 'Lowest' : 'Next lowest';
+        const rank = index === 0 ? 'the lowest' : 'the next lowest';
         const group = anyone ? `${rank} on court` : `${rank} of ${outNames}`;
-        const who = outIds.length === 1 ? outNames : group;
-        return <Advice key={inId} who={who} under={under} move="bring on" whom={name(inId)} />;
+        return (
+          <AdviceRow
+            key={inId}
+            icon={ArrowUpDown}
+            note={formatCondition(outIds.length === 1 ? outNames : group, under)}
+          >
+            Bring on <Text kind="strong">{name(inId)}</Text>
+          </AdviceRow>
+        );
       })}
     </Column>
   );
@@ -98,6 +93,9 @@ export function GameDayPlan({
       {steps.map((step) => (
         <AfterDay key={step.afterDay} step={step} />
       ))}
+      <Text kind="note">
+        {`Expect ${figure(expectedPoints(rules, projections, selection) + gain)} points with these moves. Arranged this way but left alone, the team expects ${figure(expectedPoints(rules, projections, arrangement))}.`}
+      </Text>
       {onArrange && !sameSelection(arrangement, selection) && (
         <Button label="Arrange the court this way" onPress={() => onArrange(arrangement)} />
       )}

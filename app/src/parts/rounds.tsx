@@ -14,6 +14,8 @@ import { Touch } from '../ui/touch';
 export function Countdown({ round }: { round: Round }): ReactElement {
   const deadline = Date.parse(round.deadline);
   const left = useClock((now) => (now < deadline ? timeLeft(deadline - now) : null));
+  const stateText =
+    round.state === 'completed' || round.state === 'processed' ? 'is over' : 'has started';
   return (
     <Touch
       onPress={() =>
@@ -22,7 +24,7 @@ export function Countdown({ round }: { round: Round }): ReactElement {
     >
       <Pill
         tone={left ? 'caution' : 'quiet'}
-        label={`R${round.number} ${left ? `locks in ${left}` : 'has started'}`}
+        label={`R${round.number} ${left ? `locks in ${left}` : stateText}`}
       />
     </Touch>
   );

@@ -1,5 +1,4 @@
 import type { Listing, Market } from '@fba/core/rules/almanac';
-import { surnameOf } from '@fba/core/names';
 import { formatTenths } from '@fba/core/rules/money';
 import type { ReactElement } from 'react';
 import { useSeason } from '../data/season';
@@ -12,16 +11,17 @@ import { Touch } from '../ui/touch';
 import { useOpenMember } from './member-row';
 import { dotted, SLOT_LETTERS } from './words';
 
-function Side({ listing, way }: { listing: Listing | undefined; way: 'Out' | 'In' }): ReactElement {
+function Side({
+  listing,
+  way,
+}: {
+  listing: Listing | undefined;
+  way: 'Out' | 'In';
+}): ReactElement | null {
   const season = useSeason();
   const openMember = useOpenMember();
   const roomy = useTextWidth() > 320;
-  if (!listing)
-    return (
-      <Text kind="note" grow>
-        Empty slot
-      </Text>
-    );
+  if (!listing) return null;
   return (
     <Touch
       aria-label={`${way}: ${listing.name}`}
@@ -34,7 +34,7 @@ function Side({ listing, way }: { listing: Listing | undefined; way: 'Out' | 'In
         )}
         <Column grow>
           <Text kind="strong" tone={way === 'Out' ? 'quiet' : 'text'}>
-            {surnameOf(listing.name)}
+            {season.almanac.shortenName(listing.name)}
           </Text>
           <Text kind="note">
             {dotted(SLOT_LETTERS[listing.slot], `${formatTenths(listing.tenths)} cr`)}
@@ -58,7 +58,7 @@ export function TradeRow({
   return (
     <Row>
       <Side way="Out" listing={market.get(outId ?? '')} />
-      <ArrowRight size={16} color={theme.quiet} />
+      {outId !== null && <ArrowRight size={16} color={theme.quiet} />}
       <Side way="In" listing={market.get(inId)} />
     </Row>
   );

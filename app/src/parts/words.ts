@@ -1,5 +1,4 @@
 import type { Game } from '@fba/core/api/league';
-import { surnameOf } from '@fba/core/names';
 import type { Role } from '@fba/core/rules/roles';
 import type { Slot } from '@fba/core/rules/squad';
 import type { Season } from '../data/season';
@@ -27,7 +26,7 @@ export const nameOf = (season: Season, id: string | null): string =>
   season.member(id ?? '')?.name ?? 'Unknown';
 
 export const shortNameOf = (season: Season, id: string | null): string =>
-  surnameOf(nameOf(season, id));
+  season.almanac.shortenName(nameOf(season, id));
 
 /** "vs MIL" at home, "at MIL" away. */
 export function opponentOf(

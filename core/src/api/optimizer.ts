@@ -19,7 +19,7 @@ export type OptimizerRequest = typeof OptimizerRequest.infer;
 
 /** Both are of one position, or both coaches. */
 const SuggestedTrade = type({
-  /** Null where an empty place is filled. */
+  /** Null for an empty slot from which nobody of the last fielded team was sold. */
   outId: 'string | null',
   inId: 'string',
   /** In expected points. A trade that pays for another has a negative gain. */
@@ -32,7 +32,7 @@ const OptimizerResult = type({
   resultLineup: Selection,
   expectedPoints: 'number',
   round: 'number',
-  /** The base, in the roles that the objective would give it. */
+  /** The base with any sold members back in its empty slots, in the roles that the objective would give it. */
   baseExpectedPoints: 'number',
   /** In credits, as is `projectedBudget`, the sum of the lineup's price estimates. */
   creditsLeft: 'number',

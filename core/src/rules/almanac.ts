@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import type { Coach, History, League, MemberHistory, Player, Round } from '../api/league';
+import { createShortNames } from '../names';
 import { toTenths } from './money';
 import type { Score } from './scoring';
 import type { Slot } from './squad';
@@ -24,6 +25,8 @@ export interface Almanac {
   league: League;
   round(id: string): Round | undefined;
   history(id: string): MemberHistory | undefined;
+  /** A member's surname, with as much of the first name as tells him from his namesakes. */
+  shortenName(name: string): string;
   /**
    * The latest prices carry forward to later rounds. A round before the season's first price list
    * gets that list's market, so that its team can still be recorded.
@@ -51,6 +54,9 @@ function listingOf(member: Player | Coach, history: MemberHistory, round: number
 export function createAlmanac(league: League, { members }: History): Almanac {
   const histories = new Map(members.map((member) => [member.id, member]));
   const rounds = new Map(league.rounds.map((round) => [round.id, round]));
+  const shortNames = createShortNames(
+    [...league.players, ...league.coaches].map(({ name }) => name),
+  );
 
   const buildMarket = (round: number): Market => {
     const market = new Map<string, Listing>();
@@ -70,6 +76,7 @@ export function createAlmanac(league: League, { members }: History): Almanac {
     league,
     round: (id) => rounds.get(id),
     history: (id) => histories.get(id),
+    shortenName: (name) => shortNames.get(name) ?? name,
     market: getMarket,
     score(id, round) {
       const history = histories.get(id);

@@ -58,8 +58,7 @@ async function prepare(
   const baseLineup =
     saved.find((lineup) => lineup === posed.base) ??
     saved.findLast((lineup) => sameMembers(lineup, posed.base));
-  const { players } = league;
-  return { ...situation, ...posed, request, players, baseLineupId: baseLineup?.id ?? null };
+  return { ...situation, ...posed, request, almanac, baseLineupId: baseLineup?.id ?? null };
 }
 
 export function startOptimizer(context: Context): Optimizer {

@@ -4,7 +4,7 @@ import { reasonFor } from './reasons';
 function createParty(name, { projection = {}, ...overrides } = {}) {
   return {
     id: name,
-    name,
+    shortName: name,
     slot: 'guard',
     tenths: 100,
     buyable: true,
@@ -34,6 +34,10 @@ test.each([
   {
     expected: 'Vidal frees 6.0 credits.',
     incoming: { tenths: 40, projection: { expectedPoints: 3 } },
+  },
+  {
+    expected: 'Vidal is unlikely to play: he fills the slot for 4.0 credits.',
+    incoming: { tenths: 40, projection: { expectedPoints: 0.1, playProbability: 0.05 } },
   },
   {
     expected: 'Novak is out (knee). Vidal projects to 10.0.',

@@ -1,13 +1,13 @@
 import type { Projection } from '@fba/core/api/forecasts';
 import type { Player } from '@fba/core/api/league';
 import type { OptimizerRequest } from '@fba/core/api/optimizer';
-import { surnameOf } from '@fba/core/names';
 import type { Listing } from '@fba/core/rules/almanac';
 import { formatTenths, toCredits } from '@fba/core/rules/money';
 import { maxBy } from 'es-toolkit';
 
 /** One side of a trade. */
 export interface Party extends Listing {
+  shortName: string;
   projection: Projection | undefined;
   injury: Pick<Player, 'injuryStatus' | 'injuryNote'> | undefined;
   /** He is in the last fielded team. */
@@ -18,6 +18,7 @@ export interface Party extends Listing {
 
 /** A part of a projection is worth naming from this many points. */
 const NOTABLE = 0.5;
+const UNLIKELY_PLAY_PROBABILITY = 0.25;
 
 const signed = (value: number, digits: number): string =>
   `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(digits)}`;
@@ -28,7 +29,7 @@ const riseOf = ({ projection, tenths }: Party): number =>
 
 function whyOut({ forceOut }: OptimizerRequest, leaving: Party): string | undefined {
   const { id, buyable, injury, projection } = leaving;
-  const name = surnameOf(leaving.name);
+  const name = leaving.shortName;
   if (forceOut.includes(id)) return `You forced ${name} out.`;
   if (!buyable) return `${name} has left the league.`;
   if (projection?.fixture === 'none') return `${name} has no game.`;
@@ -37,13 +38,20 @@ function whyOut({ forceOut }: OptimizerRequest, leaving: Party): string | undefi
   return `${name} is ${injury.injuryStatus}${injury.injuryNote ? ` (${injury.injuryNote})` : ''}.`;
 }
 
+function explainSlotFiller({ shortName, tenths, projection }: Party): string | undefined {
+  const isUnlikely =
+    projection !== undefined && projection.playProbability < UNLIKELY_PLAY_PROBABILITY;
+  if (!isUnlikely) return undefined;
+  return `${shortName} is unlikely to play: he fills the slot for ${formatTenths(tenths)} credits.`;
+}
+
 /** What a trade does for an objective other than points, if it does anything. */
 function forObjective(
   { objective }: OptimizerRequest,
   coming: Party,
   leaving: Party,
 ): string | undefined {
-  const name = surnameOf(coming.name);
+  const name = coming.shortName;
   if (objective === 'consistency' && spreadOf(coming) <= spreadOf(leaving) - NOTABLE) {
     return `${name} is steadier: ±${spreadOf(coming).toFixed(1)} points against ±${spreadOf(leaving).toFixed(1)}.`;
   }
@@ -61,11 +69,11 @@ function forObjective(
 }
 
 function forPoints(coming: Party, leaving: Party | undefined): string {
-  const figure = `${surnameOf(coming.name)} projects to ${pointsOf(coming).toFixed(1)}`;
+  const figure = `${coming.shortName} projects to ${pointsOf(coming).toFixed(1)}`;
   const saved = leaving ? leaving.tenths - coming.tenths : 0;
   if (leaving && pointsOf(coming) <= pointsOf(leaving)) {
-    if (saved > 0) return `${surnameOf(coming.name)} frees ${formatTenths(saved)} credits.`;
-    return coming.held ? `Keeping ${surnameOf(coming.name)} saves a trade.` : `${figure}.`;
+    if (saved > 0) return `${coming.shortName} frees ${formatTenths(saved)} credits.`;
+    return coming.held ? `Keeping ${coming.shortName} saves a trade.` : `${figure}.`;
   }
   const against =
     leaving && pointsOf(leaving) > 0 ? ` against ${pointsOf(leaving).toFixed(1)}` : '';
@@ -84,7 +92,9 @@ export function reasonFor(
   leaving: Party | undefined,
 ): string {
   const whyIn = request.forceIn.includes(coming.id)
-    ? `You forced ${surnameOf(coming.name)} in.`
-    : ((leaving && forObjective(request, coming, leaving)) ?? forPoints(coming, leaving));
+    ? `You forced ${coming.shortName} in.`
+    : (explainSlotFiller(coming) ??
+      (leaving && forObjective(request, coming, leaving)) ??
+      forPoints(coming, leaving));
   return [leaving && whyOut(request, leaving), whyIn].filter(Boolean).join(' ');
 }

@@ -120,6 +120,14 @@ describe('tier limits', () => {
   });
 });
 
+test('after a sale, the trades are those from the fielded team', async () => {
+  const base = { ...cheapTeam, playerIds: cheapTeam.playerIds.slice(1) };
+  const { trades, resultLineup } = (await runOptimizer(sessions.ultra, { base })).body;
+  expect(trades.map(({ outId }) => outId).sort()).toEqual(
+    tradesBetween(cheapTeam, resultLineup).outs.sort(),
+  );
+});
+
 describe('forced players', () => {
   test('a forced-out player is absent', async () => {
     const { captainId } = (await runOptimizer(sessions.ultra)).body.resultLineup;

@@ -2,12 +2,11 @@ import type { Move } from '@fba/core/game-day/moves';
 import type { Projections } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
 import { useSeason } from '../../data/season';
+import { AdviceRow } from '../../parts/advice-row';
 import { shortNameOf } from '../../parts/words';
 import { figure, weekday } from '../../ui/format';
 import { ArrowUpDown, Crown } from '../../ui/icons';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 
 /** The text before and after the incoming player's name. */
 const MOVE_TEXTS = {
@@ -23,7 +22,6 @@ interface Props {
 
 export function MoveRow({ move: { role, inId, outId }, projections }: Props): ReactElement {
   const season = useSeason();
-  const theme = useTheme();
   const inName = shortNameOf(season, inId);
   const outName = shortNameOf(season, outId);
   const inProjection = projections.get(inId);
@@ -33,17 +31,10 @@ export function MoveRow({ move: { role, inId, outId }, projections }: Props): Re
     inDay && outDay && outDay > inDay
       ? `${outName} plays on ${weekday(outDay)}, so you can still switch back after ${weekday(inDay)}.`
       : `${inName} is projected at ${figure(inProjection?.expectedPoints)}.`;
-  const Icon = role === 'captain' ? Crown : ArrowUpDown;
   const { prefix, suffix } = MOVE_TEXTS[role];
   return (
-    <Row gap="md">
-      <Icon size={20} color={theme.accent} />
-      <Column grow>
-        <Text>
-          {prefix} <Text kind="strong">{inName}</Text> {suffix} {outName}
-        </Text>
-        <Text kind="note">{reason}</Text>
-      </Column>
-    </Row>
+    <AdviceRow icon={role === 'captain' ? Crown : ArrowUpDown} note={reason}>
+      {prefix} <Text kind="strong">{inName}</Text> {suffix} {outName}
+    </AdviceRow>
   );
 }

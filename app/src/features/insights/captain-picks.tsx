@@ -1,5 +1,4 @@
 import type { Insights, Projection } from '@fba/core/api/forecasts';
-import { surnameOf } from '@fba/core/names';
 import { byEntity } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
 import { useSeason } from '../../data/season';
@@ -42,7 +41,7 @@ function CaptainPick({ projection }: { projection: Projection }): ReactElement |
         {figure(projection.expectedPoints * season.rules.captainMultiplier)}
       </Text>
       <Text kind="label" center style={styles.fullWidth}>
-        {surnameOf(player.name)}
+        {season.almanac.shortenName(player.name)}
       </Text>
       <Text kind="tiny" tone="quiet" center>
         {dotted(dayLabel, nextFixtureOf(season, player.teamId))}

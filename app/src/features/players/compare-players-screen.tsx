@@ -1,6 +1,5 @@
 import type { Projection } from '@fba/core/api/forecasts';
 import type { LogRow } from '@fba/core/api/league';
-import { surnameOf } from '@fba/core/names';
 import { useState, type ReactElement } from 'react';
 import { useProjections } from '../../data/forecasts';
 import { useSeason } from '../../data/season';
@@ -120,7 +119,7 @@ export function ComparePlayersScreen({ route }: ScreenProps<'ComparePlayers'>): 
             <Chip
               key={id}
               icon={X}
-              label={surnameOf(name)}
+              label={season.almanac.shortenName(name)}
               spoken={`Remove ${name}`}
               onPress={() => setIds(ids.filter((other) => other !== id))}
             />
@@ -133,7 +132,7 @@ export function ComparePlayersScreen({ route }: ScreenProps<'ComparePlayers'>): 
           <>
             <Jersey club={season.team(teamId)} />
             <Text kind="tiny" center style={{ alignSelf: 'stretch' }}>
-              {surnameOf(name)}
+              {season.almanac.shortenName(name)}
             </Text>
           </>
         ))}

@@ -8,7 +8,7 @@ import { usePlan } from '../../parts/plan';
 import { nameOf } from '../../parts/words';
 import { Button } from '../../ui/button';
 import { ArrowLeftRight } from '../../ui/icons';
-import { openMenu } from '../../ui/sheet';
+import { confirm, openMenu } from '../../ui/sheet';
 import { tell } from '../../ui/toasts';
 
 /** Adds a player or coach to the Creator's lineup. Renders nothing if he can't be added. */
@@ -17,7 +17,8 @@ export function TradeInButton({ memberId }: { memberId: string }): ReactElement 
   const navigator = useNavigator();
   const plan = usePlan();
   const isRecording = navigator.getState().routes.some(({ name }) => name === 'Record');
-  if (!plan || isRecording || season.hasStarted(plan.round)) return null;
+  const { open } = season;
+  if (!plan || !open || isRecording) return null;
   const { board, standing, setBoard } = plan;
   const listing = standing.market.get(memberId);
   if (!listing?.buyable || board.places.some(({ id }) => id === memberId)) return null;
@@ -39,7 +40,17 @@ export function TradeInButton({ memberId }: { memberId: string }): ReactElement 
     });
     openMenu(`${listing.name} in place of`, items);
   };
+  const offerOpenRound = (): void =>
+    confirm(
+      `Plan round ${open.number} first`,
+      `The Creator still holds your team for round ${plan.round.number}, which has started.`,
+      {
+        label: 'Open the Creator',
+        onPress: () => showTab(navigator, 'Creator'),
+      },
+    );
+  const handlePress = season.hasStarted(plan.round) ? offerOpenRound : openSlotMenu;
   return (
-    <Button grow kind="primary" icon={ArrowLeftRight} label="Trade in" onPress={openSlotMenu} />
+    <Button grow kind="primary" icon={ArrowLeftRight} label="Trade in" onPress={handlePress} />
   );
 }

@@ -12,6 +12,7 @@ import { MAX_FONT_SCALE, radius, space, themedStyles } from '../../ui/theme';
 import { useOpenMember } from '../member-row';
 import { Floor } from './floor';
 import { Tile, type TileFigures } from './tile';
+import { getTileStatus } from './tile-status';
 
 const useStyles = themedStyles((theme) => ({
   court: {
@@ -69,10 +70,6 @@ export function Court({ board, round, figures, onPress, onLongPress }: Props): R
   const renderTile = (entry: Place, columnCount: number): ReactElement => {
     const index = board.places.indexOf(entry);
     const listing = market.get(entry.id ?? '');
-    // The injury status is the current one, so a processed round omits it, and the game day too.
-    const member = round.state === 'processed' ? undefined : season.member(entry.id ?? '');
-    const game = member && season.game(member.teamId, round.number);
-    const gameDay = round.gameDays.indexOf(game?.gameDay ?? '') + 1;
     return (
       <Tile
         key={index}
@@ -80,13 +77,13 @@ export function Court({ board, round, figures, onPress, onLongPress }: Props): R
         slot={entry.slot}
         role={entry.role}
         name={listing?.name}
+        shortName={listing && season.almanac.shortenName(listing.name)}
         club={listing && season.team(listing.teamId)}
         captain={entry.id !== null && entry.id === board.captainId}
-        gameDay={gameDay > 0 && round.gameDays.length > 1 ? gameDay : undefined}
-        injury={member && 'injuryStatus' in member ? member.injuryStatus : undefined}
         availableWidth={width / Math.max(3, columnCount) - 2}
         onPress={handlePress}
         onLongPress={onLongPress && handleLongPress}
+        {...(listing && getTileStatus(season, round, listing))}
         {...(listing && figures(listing))}
       />
     );

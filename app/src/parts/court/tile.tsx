@@ -1,5 +1,4 @@
-import type { Player, Team } from '@fba/core/api/league';
-import { surnameOf } from '@fba/core/names';
+import type { Team } from '@fba/core/api/league';
 import type { Role } from '@fba/core/rules/roles';
 import type { Slot } from '@fba/core/rules/squad';
 import { clamp } from 'es-toolkit/math';
@@ -10,6 +9,7 @@ import { Text } from '../../ui/text';
 import { radius, themedStyles, useTheme, type Theme } from '../../ui/theme';
 import { Touch } from '../../ui/touch';
 import { ROLE_NAMES, SLOT_NAMES } from '../words';
+import type { TileStatus } from './tile-status';
 
 const useStyles = themedStyles((theme) => ({
   tile: { alignItems: 'center', justifyContent: 'flex-start' },
@@ -71,17 +71,16 @@ export interface TileFigures {
   isNew?: boolean;
 }
 
-interface Props extends TileFigures {
+interface Props extends TileFigures, TileStatus {
   /** Passed to `onPress` and `onLongPress`. */
   index: number;
   slot: Slot;
   role: Role;
   /** Undefined for an empty slot. */
   name?: string;
+  shortName?: string;
   club?: Team;
   captain: boolean;
-  gameDay?: number;
-  injury?: Player['injuryStatus'];
   /** The tile exceeds this width only if the name overflows it at the minimum font size. */
   availableWidth: number;
   onPress: (index: number) => void;
@@ -96,10 +95,12 @@ export const Tile = memo(function Tile({
   slot,
   role,
   name,
+  shortName,
   club,
   captain,
   gameDay,
-  injury,
+  hasMovedGame,
+  availability,
   points,
   price,
   isNew,
@@ -109,7 +110,7 @@ export const Tile = memo(function Tile({
 }: Props): ReactElement {
   const styles = useStyles();
   const isReserve = role === 'bench' || role === 'sixthMan';
-  const label = name === undefined ? SLOT_NAMES[slot] : surnameOf(name);
+  const label = shortName ?? SLOT_NAMES[slot];
   const getFittingFontSize = (text: string): number =>
     (availableWidth - 6) / (LETTER_WIDTH_EM * text.length);
   const lines =
@@ -120,9 +121,10 @@ export const Tile = memo(function Tile({
     name && slot,
     isReserve && ROLE_NAMES[role].toLowerCase(),
     captain && 'captain',
-    injury !== 'fit' && injury,
+    availability !== 'fit' && availability,
     isNew && 'new',
     gameDay && `day ${gameDay}`,
+    hasMovedGame && 'game moved',
     points && `${points} points`,
     price && `${price} credits`,
   ];
@@ -137,14 +139,20 @@ export const Tile = memo(function Tile({
       <View>
         <Jersey club={club} coach={slot === 'coach'} size={isReserve ? 32 : 38} />
         {gameDay !== undefined && <Badge label={`D${gameDay}`} at="topLeft" />}
+        {hasMovedGame && <Badge label="AVG" at="topLeft" fill="caution" />}
         {captain && <Badge label="C" at="topRight" fill="accent" />}
         {slot === 'coach' && name !== undefined && <Badge label="HC" at="topRight" />}
         {isNew && <Badge label="IN" at="bottomLeft" fill="good" />}
-        {injury === 'out' && <Badge label="OUT" at="bottomRight" fill="bad" />}
-        {injury === 'doubtful' && <Badge label="?" at="bottomRight" fill="caution" />}
+        {availability === 'out' && <Badge label="OUT" at="bottomRight" fill="bad" />}
+        {availability === 'doubtful' && <Badge label="?" at="bottomRight" fill="caution" />}
       </View>
       <View style={[styles.plate, isReserve && styles.offCourt]}>
-        <Text kind="tiny" center tone={injury === 'out' ? 'bad' : 'text'} style={{ fontSize }}>
+        <Text
+          kind="tiny"
+          center
+          tone={availability === 'out' ? 'bad' : 'text'}
+          style={{ fontSize }}
+        >
           {lines.join('\n')}
         </Text>
         {(points ?? price) !== undefined && (
