@@ -4,6 +4,7 @@ import { planGameDays } from '@fba/core/game-day/plan';
 import type { Market } from '@fba/core/rules/almanac';
 import type { Projections } from '@fba/core/rules/outlook';
 import { tradesBetween } from '@fba/core/rules/trades';
+import { uniqBy } from 'es-toolkit/array';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSeason } from '../../data/season';
@@ -13,13 +14,13 @@ import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touch } from '../../ui/touch';
-import { gainOf } from './result';
 
 const TALLEST = 64;
 
 const useStyles = themedStyles((theme) => ({
   bars: { alignItems: 'flex-end', columnGap: 6 },
   step: { flexGrow: 1, flexBasis: 0, maxWidth: '50%', gap: space.xs },
+  denseStep: { flexGrow: 0, flexBasis: '15%' },
   bar: { borderRadius: radius.sm, backgroundColor: theme.line },
   chosenBar: { backgroundColor: theme.fill.accent },
   option: { padding: space.sm, borderRadius: radius.md, borderWidth: 1, borderColor: theme.line },
@@ -27,19 +28,27 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 interface LadderProps {
-  steps: OptimizerResult[];
-  chosen: number;
+  /** The best result at each limit, in ascending order of `maxChanges`. */
+  results: OptimizerResult[];
+  /** The expected points that each gain is measured from. */
+  baselinePoints: number;
+  tradeCount: number;
   onChoose: (maxChanges: number) => void;
 }
 
 export const TradeLadder = memo(function TradeLadder({
-  steps,
-  chosen,
+  results,
+  baselinePoints,
+  tradeCount,
   onChoose,
 }: LadderProps): ReactElement | null {
   const styles = useStyles();
+  // Of several results with one number of trades, that with the highest limit is the best.
+  const steps = uniqBy([...results].reverse(), ({ trades }) => trades.length).reverse();
   if (steps.length < 2) return null;
-  const most = Math.max(1, ...steps.map(gainOf));
+  const getGain = (step: OptimizerResult): number => step.expectedPoints - baselinePoints;
+  const isDense = steps.length > 5;
+  const most = Math.max(1, ...steps.map(getGain));
   return (
     <Card title="What each trade is worth">
       <Row wrap role="radiogroup" aria-label="Number of trades" style={styles.bars}>
@@ -47,22 +56,22 @@ export const TradeLadder = memo(function TradeLadder({
           <Touch
             key={step.maxChanges}
             role="radio"
-            aria-checked={step.maxChanges === chosen}
+            aria-checked={step.trades.length === tradeCount}
             onPress={() => onChoose(step.maxChanges)}
-            style={styles.step}
+            style={[styles.step, isDense && styles.denseStep]}
           >
             <Text kind="label" numeric center compact>
-              {signed(gainOf(step))}
+              {signed(getGain(step))}
             </Text>
             <View
               style={[
                 styles.bar,
-                step.maxChanges === chosen && styles.chosenBar,
-                { height: Math.max(4, (TALLEST * gainOf(step)) / most) },
+                step.trades.length === tradeCount && styles.chosenBar,
+                { height: Math.max(4, (TALLEST * getGain(step)) / most) },
               ]}
             />
             <Text kind="tiny" tone="quiet" center>
-              {steps.length > 5 ? step.maxChanges : formatCount(step.maxChanges, 'trade')}
+              {isDense ? step.trades.length : formatCount(step.trades.length, 'trade')}
             </Text>
           </Touch>
         ))}

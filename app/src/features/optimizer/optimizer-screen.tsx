@@ -1,13 +1,17 @@
 import type { Selection } from '@fba/core/api/lineups';
 import type { Objective, OptimizerRequest } from '@fba/core/api/optimizer';
 import { selectionOn } from '@fba/core/rules/board';
+import { readOnlyNotice } from '@fba/core/rules/edits';
+import { expectedPoints } from '@fba/core/rules/outlook';
 import { optimizerLimits } from '@fba/core/rules/plans';
+import { membersOf, squadSize } from '@fba/core/rules/squad';
 import { tradesAllowed } from '@fba/core/rules/trades';
 import { useMemo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { isFinal, Unreachable } from '../../data/client';
 import { useProjections } from '../../data/forecasts';
 import { useOnline, useRuntime, useTier } from '../../data/runtime-context';
+import { useSeason } from '../../data/season';
 import { useNavigator } from '../../navigation/routes';
 import { GameDayPlan } from '../../parts/game-day-plan';
 import { Missing } from '../../parts/missing';
@@ -18,13 +22,14 @@ import { Screen } from '../../parts/screen';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
 import { Deferred } from '../../ui/deferred';
-import { Sparkles, WifiOff } from '../../ui/icons';
+import { Lock, Sparkles, WifiOff } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
 import { Empty, Notice, Skeleton } from '../../ui/states';
 import { Controls } from './controls';
 import { Alternatives, TradeLadder } from './extras';
-import { Result } from './result';
+import { ResultSummary } from './result-summary';
 import { useOptimizerRun } from './runs';
+import { TradeList } from './trade-list';
 
 const OBJECTIVES: Record<Objective, string> = {
   points: 'Points',
@@ -70,12 +75,12 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
   const limits = optimizerLimits(tier, tradesAllowed(standing.rules, round.number));
 
   // The base is the court as it stood on opening: applying a result must not start another run.
-  const [{ playerIds, coachId }] = useState(() => selectionOn(plan.board));
+  const [base] = useState(() => selectionOn(plan.board));
   const [request, setRequest] = useState<OptimizerRequest>({
     objective: 'points',
     forceIn: [],
     forceOut: [],
-    base: { playerIds, coachId },
+    base: { playerIds: base.playerIds, coachId: base.coachId },
   });
   const [chosen, setChosen] = useState(0);
   const updateRequest = (changes: Partial<OptimizerRequest>): void => {
@@ -94,6 +99,10 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
     [bestResult, alternatives],
   );
   const result = results[chosen] ?? results[0];
+  const isBaseComplete = membersOf(base).length === squadSize(standing.rules);
+  const courtPoints =
+    projections && isBaseComplete ? expectedPoints(standing.rules, projections, base) : undefined;
+  const baselinePoints = courtPoints ?? result?.baseExpectedPoints ?? 0;
   const applySelection = (selection: Selection): void => {
     count('optimizer-applied');
     openInCreator(round, selection, plan.draft?.id);
@@ -102,6 +111,7 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
   return (
     <Screen
       title="Optimizer"
+      subtitle={`Round ${round.number}`}
       aside={<TierPill tier={tier} />}
       footer={
         result && (
@@ -133,7 +143,7 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
       />
       <Controls
         market={market}
-        base={{ playerIds, coachId }}
+        base={base}
         limits={limits}
         request={request}
         onChange={updateRequest}
@@ -142,11 +152,20 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
       {run.isPending && <Skeleton rows={4} />}
       {result && (
         <Column gap="sm" aria-busy={stale} style={stale && { opacity: 0.5 }}>
-          <Result result={result} objective={request.objective} market={market} />
+          <ResultSummary
+            result={result}
+            baselinePoints={baselinePoints}
+            objective={request.objective}
+            isAlternative={result !== bestResult}
+            round={round}
+            projections={projections}
+          />
+          <TradeList result={result} baselinePoints={baselinePoints} market={market} />
           <Deferred>
             <TradeLadder
-              steps={extras.data?.byTrades ?? []}
-              chosen={result.maxChanges}
+              results={extras.data?.byTrades ?? []}
+              baselinePoints={baselinePoints}
+              tradeCount={result.trades.length}
               onChoose={setMaxChanges}
             />
             {projections && (
@@ -189,6 +208,18 @@ export function OptimizerScreen(): ReactElement {
   const online = useOnline();
   const free = useTier() === 'free';
   const [objective, setObjective] = useState<Objective>('points');
+  // `plan` moves on to the next round at the deadline, but a result belongs to this one.
+  const [round] = useState(plan?.round);
+  const { hasStarted } = useSeason();
+  if (round && hasStarted(round)) {
+    return (
+      <Screen title="Optimizer">
+        <Notice tone="caution" icon={Lock}>
+          {readOnlyNotice(round)}
+        </Notice>
+      </Screen>
+    );
+  }
   if (!free) return plan ? <Optimizer plan={plan} /> : <Missing what="round" />;
   return (
     <Screen title="Optimizer">
