@@ -7,6 +7,7 @@ import {
 } from './api';
 import { getButton, getCourtTile, getCourtTiles, getGroup, getRadio } from './locators';
 import {
+  enterCreditsLeft,
   lockDraft,
   longPressElement,
   openTab,
@@ -42,6 +43,16 @@ test('a new manager records a team, applies the Optimizer’s trades and locks t
   const [draft] = await fetchDrafts(world, account);
   const draftIds = [...draft.playerIds, draft.coachId];
   expect(squad.filter(({ id }) => draftIds.includes(id))).toHaveLength(6);
+});
+
+test('credits typed for a carried-over round leave it carried over', async ({ page, world }) => {
+  const account = await world.demoManager('free');
+  await world.passDeadline();
+  await world.openAs(page, account);
+  await enterCreditsLeft(page, '1.5');
+  await expect(
+    page.getByText('Carried over: no draft was locked · 1.5 credits left'),
+  ).toBeVisible();
 });
 
 test.describe('under bench rules', () => {

@@ -37,6 +37,8 @@ export function FieldedRound({ team }: { team: FieldedTeam }): ReactElement {
   const unsent = useIsUnsent(lineup.id);
   const market = almanac.market(round.number);
   const budget = budgetAfter(almanac, team);
+  // A carried team has the credits of the round that it comes from. Storing them there keeps it carried.
+  const sourceRound = almanac.round(lineup.roundId) ?? round;
 
   const figures = ({ id, tenths }: Listing): TileFigures => {
     if (team.points === null) return { price: formatTenths(tenths) };
@@ -98,7 +100,7 @@ export function FieldedRound({ team }: { team: FieldedTeam }): ReactElement {
             icon={Wallet}
             label={ENTER_CREDITS}
             onPress={() =>
-              askForCredits(round.number, (bank) => void record(round, lineup, { bank }))
+              askForCredits(round.number, (bank) => void record(sourceRound, lineup, { bank }))
             }
           />
         </Row>
