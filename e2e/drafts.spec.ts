@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { ingest } from '../server/src/ingestion/ingest';
 import { createDrafts, fetchDrafts, fetchLeague } from './api';
-import { getButton, getGroup } from './locators';
+import { getButton, getCourtTile, getGroup, getResultRows } from './locators';
 import { lockDraft, openTab, resumeApp, runDraftAction } from './steps';
 import { expect, test } from './support/fixtures';
 
@@ -126,4 +126,17 @@ test('a locked draft warns when its captain is listed out', async ({ page, world
   expect(await ingest(world.db, [path], { now: world.clock.now() })).toMatchObject({ ok: true });
   await resumeApp(page);
   await expect(getGroup(page, 'A')).toContainText(/Locked.*Captain .* is out \(ankle\)/s);
+});
+
+test('a locked draft that is updated past the trade limit is unlocked', async ({ page, world }) => {
+  await tradeInDraft(page, world, 5);
+  await expect(getGroup(page, 'A')).toContainText('5 trades');
+  await lockDraft(page, 'A');
+  await getButton(getGroup(page, 'A'), 'Open in Creator').click();
+  await getCourtTile(page, ', coach').click();
+  await getResultRows(page).first().click();
+  await getButton(page, 'Save as draft').click();
+  await getButton(page, /^Unlock and update “A”/).click();
+  await openTab(page, 'Drafts');
+  await expect(getGroup(page, 'A')).toContainText(/6 trades.*Saved/);
 });

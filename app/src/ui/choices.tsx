@@ -139,7 +139,7 @@ export function Chip({
     >
       <View style={[styles.chip, on && styles.chipOn]}>
         {Glyph && <Glyph size={14} color={theme[tone]} />}
-        <Text kind="label" tone={tone} compact>
+        <Text kind="label" tone={tone} compact numberOfLines={1}>
           {label}
         </Text>
       </View>

@@ -67,7 +67,13 @@ export function Table({
           {cells.map((cell, column) => (
             <View key={column} role={line > 0 ? 'cell' : 'columnheader'} style={styles.cell}>
               {typeof cell === 'string' ? (
-                <Text kind="label" compact center style={{ alignSelf: 'stretch' }}>
+                <Text
+                  kind="label"
+                  compact
+                  center
+                  numberOfLines={4}
+                  style={{ alignSelf: 'stretch' }}
+                >
                   {cell}
                 </Text>
               ) : (

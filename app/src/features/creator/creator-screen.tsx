@@ -35,11 +35,19 @@ function Actions({ plan, locked }: { plan: Plan; locked: boolean }): ReactElemen
     if (problems[0]) return tellFailure(problems[0]);
     const saveNew = (): void => void addDraft(round, selection);
     if (!draft) return saveNew();
+    const mustUnlock = draft.state === 'locked' && trades !== undefined;
     const update = async (): Promise<void> => {
-      if (await submit({ save: { ...draft, ...selection } })) tell(`Updated “${draft.name}”`);
+      const state = mustUnlock ? 'saved' : draft.state;
+      if (await submit({ save: { ...draft, ...selection, state } }))
+        tell(`Updated “${draft.name}”`);
     };
     openMenu('Save as draft', [
-      { label: `Update “${draft.name}”`, icon: Pencil, onPress: update },
+      {
+        label: `${mustUnlock ? 'Unlock and update' : 'Update'} “${draft.name}”`,
+        note: mustUnlock ? 'It would have too many trades to stay locked' : undefined,
+        icon: Pencil,
+        onPress: update,
+      },
       { label: 'Save as a new draft', icon: Plus, onPress: saveNew },
     ]);
   };
@@ -97,7 +105,7 @@ export function CreatorScreen(): ReactElement {
         <Empty
           icon={CalendarClock}
           title="No round is open"
-          message="You can plan trades as soon as the next round’s fixtures are in."
+          message="The last deadline has passed. You can plan again when new fixtures are in."
         />
       </Screen>
     );

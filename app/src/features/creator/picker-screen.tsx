@@ -24,9 +24,10 @@ import { useRecording } from './recording';
 function listCandidates(season: Season, market: Market, slot: Slot, recording: boolean): Member[] {
   return [...market.values()].flatMap(({ id, teamId, tenths, ...listing }) => {
     const member = season.member(id);
-    return member && listing.slot === slot && (listing.buyable || recording)
-      ? { ...member, teamId, price: toCredits(tenths) }
-      : [];
+    if (!member || listing.slot !== slot || !(listing.buyable || recording)) return [];
+    const candidate = { ...member, teamId, price: toCredits(tenths) };
+    // Today's injury list says nothing about the round that is being recorded.
+    return recording ? { ...candidate, injuryStatus: 'fit' as const } : candidate;
   });
 }
 
@@ -98,7 +99,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
       <MemberList
         members={members}
         projections={projections}
-        offered={['injury', 'maxPrice', 'teamId']}
+        offered={recording ? ['maxPrice', 'teamId'] : ['injury', 'maxPrice', 'teamId']}
         search={search}
         onSearch={setSearch}
         autoFocus={recording && emptyCount > 0}

@@ -21,7 +21,7 @@ import { PremiumBlock } from '../../parts/premium';
 import { Screen } from '../../parts/screen';
 import { shortNameOf } from '../../parts/words';
 import { Chip } from '../../ui/choices';
-import { figure, signed } from '../../ui/format';
+import { figure } from '../../ui/format';
 import { Card, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { figureRow, Table, type TableRow } from '../../ui/table';
@@ -42,9 +42,13 @@ function rowsFor(standing: Standing, projections: Projections, drafts: SavedLine
       'higher',
     ),
     figureRow(
-      'Game-day moves',
-      drafts.map((draft) => planGameDays(rules, market, projections, draft).gain),
-      signed,
+      'With game-day moves',
+      drafts.map(
+        (draft) =>
+          expectedPoints(rules, projections, draft) +
+          planGameDays(rules, market, projections, draft).gain,
+      ),
+      figure,
       'higher',
     ),
     figureRow(
@@ -73,8 +77,12 @@ function whatSetsApart(season: Season, draft: SavedLineup, drafts: SavedLineup[]
   const own = membersOf(draft).filter(
     (id) => !drafts.every((other) => membersOf(other).includes(id)),
   );
+  const ownBenchIds = draft.benchIds.filter((id) =>
+    drafts.some((other) => other.playerIds.includes(id) && !other.benchIds.includes(id)),
+  );
   return [
     ...own.map((id) => shortNameOf(season, id)),
+    ...ownBenchIds.map((id) => `${shortNameOf(season, id)} on the bench`),
     `captain ${shortNameOf(season, draft.captainId)}`,
   ].join(', ');
 }
@@ -118,8 +126,8 @@ function Comparison({
           </Card>
           <Text kind="note">
             Reliability is 100 less the team’s mean risk. The projected budget is the sum of its
-            expected prices after the round. Game-day moves are the points that swaps and the
-            armband should add between game days.
+            expected prices after the round. Game-day moves are the best swaps and changes of
+            captain between a round’s days.
           </Text>
         </>
       )}

@@ -56,6 +56,7 @@ function BetweenDays({
   const played = unknownFixtures ? listed.filter((id) => typed[id]) : tippedOff;
   const scores = new Map(played.map((id) => [id, scoreFrom(typed[id])]));
   const missing = [...scores.values()].includes(null);
+  const hasScore = [...scores.values()].some((score) => score !== null);
   const { selection, moves, expectedPoints, gain } = bestMoves(
     season.rules,
     market,
@@ -66,8 +67,11 @@ function BetweenDays({
 
   const save = async (): Promise<void> => {
     const bank = team.source === 'recorded' ? lineup.bank : undefined;
-    if (await record(round, selection, { bank }))
-      tell(`Round ${round.number} is recorded with these moves`);
+    if (!(await record(round, selection, { bank }))) return;
+    tell(`Round ${round.number} is recorded with these moves`, {
+      label: 'Undo',
+      onPress: () => record(round, lineup, { bank }),
+    });
   };
 
   return (
@@ -121,7 +125,9 @@ function BetweenDays({
             <MoveRow key={move.role + move.inId} move={move} projections={projections} />
           ))}
           <Text kind="note">{`Expected for the round: ${figure(expectedPoints)} points.`}</Text>
-          {moves.length > 0 && <Button kind="primary" label="Record as fielded" onPress={save} />}
+          {moves.length > 0 && (
+            <Button kind="primary" label="Record as fielded" disabled={!hasScore} onPress={save} />
+          )}
         </Card>
       )}
       <Court
