@@ -124,3 +124,10 @@ test('a signing under a used id gives a warning', async () => {
   const { text } = await attempt(played, { 'players.csv': csv('playerId,name', 'a1,Arvo Lind') });
   expect(text).toContain('Carlo Jansen (a1, ARL) is renamed Arvo Lind.');
 });
+
+test('a player may become his club’s coach under a new id', async () => {
+  const { coaches } = await imported(played, {
+    'coaches.csv': csv('coachId,name,teamId', 'kNew,Carlo Jansen,ARL'),
+  });
+  expect(coaches.at(-1)).toMatchObject({ id: 'kNew', name: 'Carlo Jansen' });
+});

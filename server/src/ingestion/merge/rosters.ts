@@ -1,6 +1,7 @@
 import { foldName } from '@fba/core/names';
 import { toTenths } from '@fba/core/rules/money';
 import { rowsById } from '../../season/clubs';
+import type { Kind } from '../read/kinds';
 import { placeOf, type Sheet } from '../read/sheet';
 import { fail, quote, someOf, warn } from '../report';
 import { aliasKey, comingRound, isPlayer, type Draft, type Member } from './draft';
@@ -45,9 +46,14 @@ export function mergeClubs(draft: Draft, sheet: Sheet): void {
 const firstNameFirst = (name: string): string =>
   name.replace(/^([^,]+), (?!(?:jr|sr|ii|iii|iv)\b)([^,]+)$/i, '$2 $1');
 
-/** Returns a function that finds the active member who has a new member's name and club. */
-function createDuplicateFinder({ members }: Draft): (member: Member) => Member | undefined {
-  const index = indexNames([...members.values()]);
+/** Returns a function that finds the active member of `kind` who has a new member's name and club. */
+function createDuplicateFinder(
+  { members }: Draft,
+  kind: Kind,
+): (member: Member) => Member | undefined {
+  const index = indexNames(
+    [...members.values()].filter((member) => isPlayer(member) === (kind === 'players')),
+  );
   return ({ name, teamId }) =>
     index
       .byFullName(name)
@@ -62,7 +68,7 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
   const isRepeat = repeatGuard(draft, sheet);
   const round = sheet.round ?? (isNewSeason ? 1 : comingRound(draft));
   const idField = sheet.kind === 'players' ? 'playerId' : 'coachId';
-  const findDuplicate = createDuplicateFinder(draft);
+  const findDuplicate = createDuplicateFinder(draft, sheet.kind);
   const repricedNames: string[] = [];
 
   for (const entry of sheet.entries) {
