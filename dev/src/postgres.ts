@@ -1,10 +1,12 @@
-import { userInfo } from 'node:os';
+import { setDefaultUser } from '@fba/server/db/connection';
 import pg from 'pg';
+
+const SERVER_URL = process.env.DATABASE_URL || 'postgres://localhost';
+setDefaultUser(SERVER_URL);
 
 /** A database on the server that DATABASE_URL names, or else on localhost as the system user. */
 export function databaseUrl(name: string): string {
-  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost');
-  if (!process.env.DATABASE_URL) url.username = userInfo().username;
+  const url = new URL(SERVER_URL);
   url.pathname = `/${name}`;
   return url.href;
 }

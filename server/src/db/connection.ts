@@ -1,4 +1,5 @@
 import { Socket } from 'node:net';
+import { userInfo } from 'node:os';
 import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
@@ -29,8 +30,14 @@ const getTimeoutOptions = (timeoutMs: number): pg.PoolConfig => ({
   },
 });
 
+/** Like psql, defaults to the system user. pg's own default is $USER, which containers leave unset. */
+export function setDefaultUser(url: string): void {
+  if (!url.includes('@')) pg.defaults.user ||= userInfo().username;
+}
+
 /** Without `timeoutMs`, as for imports and migrations, statements and transactions are unlimited. */
 export function connect(url: string, timeoutMs?: number): Database {
+  setDefaultUser(url);
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
