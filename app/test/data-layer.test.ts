@@ -168,6 +168,21 @@ describe('the clock', () => {
     expect(phone.runtime.clock.now()).toBe(server.clock.now());
   });
 
+  test('is corrected for a guest too', async () => {
+    phone.runtime.session.state.setState({ token: null });
+    phone.clockErrorMs = DAY;
+    await phone.runtime.syncAccount();
+    expect(phone.runtime.clock.now()).toBe(server.clock.now());
+  });
+
+  test('is not set back by the old time on a response that may be cached', async () => {
+    const cachedResponse = await fetch(`${phone.network.url}/league`);
+    server.clock.advance(MINUTE);
+    jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(cachedResponse);
+    await phone.runtime.session.call('league');
+    expect(phone.runtime.clock.now()).toBe(server.clock.now());
+  });
+
   test('is not set back by a slow response', async () => {
     const delayMs = REQUEST_TIMEOUT_MS / 2;
     useFakeTimeouts();

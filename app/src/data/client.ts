@@ -27,8 +27,9 @@ export type Call = <Name extends RouteName>(
 
 interface ClientOptions {
   apiUrl: string;
-  /** Called for each response of the API, which read `serverTime` within the last `durationMs`. */
-  onResponse: (serverTime: number, durationMs: number) => void;
+  /** Called with a `serverTime` that the API read within the last `durationMs`. */
+  onServerTime: (serverTime: number, durationMs: number) => void;
+  onReachable: () => void;
   /** Called when a request shows that the API or its database can't be reached. */
   onUnreachable: () => void;
 }
@@ -52,7 +53,12 @@ function fetchJson(
   });
 }
 
-export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOptions): Call {
+export function createClient({
+  apiUrl,
+  onServerTime,
+  onReachable,
+  onUnreachable,
+}: ClientOptions): Call {
   return async (name, { params, input, idempotencyKey, token } = {}) => {
     const { method, path, access, output }: Route = routes[name];
     const inQuery = method === 'GET' || method === 'DELETE';
@@ -77,9 +83,12 @@ export function createClient({ apiUrl, onResponse, onUnreachable }: ClientOption
       onUnreachable();
       throw new Unreachable();
     }
+    // A response with an ETag may come from the phone's HTTP cache, with the time of an earlier one.
+    if (!result.response.headers.has('etag'))
+      onServerTime(serverTime, performance.now() - startTime);
     const refusal = result.response.ok ? undefined : RefusalBody.assert(result.json);
     // A GET is `unavailable` only if the database is down, when the app must fall back on its cache.
-    if (refusal?.code !== 'unavailable') onResponse(serverTime, performance.now() - startTime);
+    if (refusal?.code !== 'unavailable') onReachable();
     else if (method === 'GET') onUnreachable();
     if (refusal) throw new Refused(refusal.code as RefusalCode, refusal.message);
     return output.assert(result.json) as never;

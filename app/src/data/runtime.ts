@@ -50,10 +50,10 @@ export async function openRuntime(
   const online = createStore<boolean>(() => true);
   const client = createClient({
     apiUrl: services.apiUrl,
-    onResponse(serverTime, durationMs) {
+    onServerTime(serverTime, durationMs) {
       clock.synchronize(serverTime, durationMs).catch(monitoring.report);
-      online.setState(true);
     },
+    onReachable: () => online.setState(true),
     onUnreachable: () => online.setState(false),
   });
   const { secrets } = services;
@@ -87,7 +87,8 @@ export async function openRuntime(
 
   async function syncAccount(): Promise<void> {
     const { token, outbox } = session.state.getState();
-    if (token) await Promise.allSettled([outbox?.sync(), syncUser()]);
+    // A guest makes no other call that sets the clock.
+    await Promise.allSettled(token ? [outbox?.sync(), syncUser()] : [session.call('health')]);
   }
 
   async function refresh(): Promise<void> {
