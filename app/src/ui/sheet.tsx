@@ -21,8 +21,12 @@ export const openSheet = (title: string, content: ReactNode): void =>
 
 export const closeSheet = (): void => useSheet.setState({ sheet: undefined });
 
+/** Closes the sheet after pending microtasks, so that a sheet which `action` opens reuses the modal. */
 const closing = (action: () => void) => (): void => {
-  closeSheet();
+  const { sheet } = useSheet.getState();
+  setTimeout(() => {
+    if (useSheet.getState().sheet === sheet) closeSheet();
+  });
   action();
 };
 
