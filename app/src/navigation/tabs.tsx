@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { CreatorScreen } from '../features/creator/creator-screen';
 import { DraftsScreen } from '../features/drafts/drafts-screen';
@@ -57,7 +57,8 @@ function TabButton({
   const tone = selected ? 'accent' : 'quiet';
   return (
     <Touch
-      role="tab"
+      // React Native has no VoiceOver trait for `tab`.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
       onPress={() => navigate(tab.name)}
       style={styles.tab}

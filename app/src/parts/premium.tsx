@@ -1,7 +1,7 @@
 import type { Tier } from '@fba/core/api/fields';
 import { TIER_NAMES } from '@fba/core/rules/plans';
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import Svg, { Circle, FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
 import type { Premium } from '../data/forecasts';
 import { useNavigator } from '../navigation/routes';
@@ -14,6 +14,8 @@ import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 
 const ROW = 44;
+/** react-native-svg takes it in physical pixels on Android, and in points elsewhere. */
+const BLUR_STD_DEV = 4 * (Platform.OS === 'android' ? PixelRatio.get() : 1);
 
 export function TierPill({ tier, locked }: { tier: Tier; locked?: boolean }): ReactElement {
   const tone = ({ free: 'quiet', pro: 'accent', ultra: 'ultra' } as const)[tier];
@@ -28,7 +30,7 @@ function BlurredRows({ rows }: { rows: number }): ReactElement {
   return (
     <Svg aria-hidden width="100%" height={rows * ROW} style={StyleSheet.absoluteFill}>
       <Filter id={id}>
-        <FeGaussianBlur stdDeviation={4} />
+        <FeGaussianBlur stdDeviation={BLUR_STD_DEV} />
       </Filter>
       <G filter={`url(#${id})`} opacity={0.5}>
         {Array.from({ length: rows }, (_, row) => (

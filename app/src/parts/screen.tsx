@@ -26,7 +26,8 @@ const useStyles = themedStyles((theme) => ({
     rowGap: 0,
     alignContent: 'center',
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  tabTitles: { flexGrow: 1, maxWidth: '100%' },
+  titles: { flex: 1 },
   back: { marginLeft: -space.md, marginRight: -space.sm },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
   fixed: { flex: 1, paddingHorizontal: space.lg, gap: space.sm },
@@ -96,7 +97,7 @@ export function Screen({
             </View>
           )}
           {emblem}
-          <Column style={styles.titles}>
+          <Column style={tab ? styles.tabTitles : styles.titles}>
             <Text kind={tab ? 'title' : 'figure'} compact role="heading" aria-level={1}>
               {title}
             </Text>

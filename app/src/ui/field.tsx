@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
 import { Search, X } from './icons';
 import { Column, Row } from './layout';
@@ -63,6 +63,9 @@ export function Field({
   error,
   ...props
 }: TextInputProps & { label: string; error?: string }): ReactElement {
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <Column gap="xs">
       <Text kind="label" tone="quiet">

@@ -26,6 +26,7 @@ export { default as Mail } from 'lucide-react-native/icons/mail';
 export { default as Minus } from 'lucide-react-native/icons/minus';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as RotateCcw } from 'lucide-react-native/icons/rotate-ccw';
 export { default as Search } from 'lucide-react-native/icons/search';
 export { default as Share } from 'lucide-react-native/icons/share-2';
 export { default as Shirt } from 'lucide-react-native/icons/shirt';

@@ -14,7 +14,8 @@ const useStyles = themedStyles((theme) => ({
     rowGap: 0,
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.sm },
+  // With flexShrink too, Yoga would ignore flexBasis and never wrap the action.
+  message: { flexGrow: 1, flexBasis: 180, paddingVertical: space.sm },
   empty: { padding: space.xl, gap: space.md },
   badge: {
     alignSelf: 'center',
@@ -44,6 +45,7 @@ export function Notice({ tone = 'quiet', icon, action, children }: NoticeProps):
     <Row
       wrap
       role={tone === 'bad' ? 'alert' : 'status'}
+      aria-live="polite"
       style={[styles.notice, { backgroundColor: faded(color, 0.12) }]}
     >
       <Row style={styles.message}>

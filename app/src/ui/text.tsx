@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, PixelRatio, Platform, StyleSheet, type TextProps } from 'react-native';
 import { font, MAX_FONT_SCALE, themedStyles, type Tone } from './theme';
 
 const type = (
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
+  naturalLineHeight: { lineHeight: undefined },
 });
 
 const useToneStyles = themedStyles((theme) => ({
@@ -67,15 +68,19 @@ export function Text({
 }: Props): ReactElement {
   const toneStyle = useToneStyles()[tone ?? (kind === 'note' ? 'quiet' : 'text')];
   const isScaleLimited = compact || kind === 'hero' || kind === 'title' || kind === 'tiny';
+  const maxFontScale = isScaleLimited ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content;
+  // Android applies maxFontSizeMultiplier to fontSize, but not to lineHeight.
+  const isLineTooTall = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={isScaleLimited ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         kinds[kind],
         numeric && styles.numeric,
         center && styles.center,
         grow && styles.grow,
+        isLineTooTall && styles.naturalLineHeight,
         toneStyle,
         style,
       ]}

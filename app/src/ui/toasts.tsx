@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { Button, type Action } from './button';
 import { CircleAlert, CircleCheck } from './icons';
@@ -29,6 +31,7 @@ interface Props {
 function Toast({ message, failed, action }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   const act = (): void => {
     toast.dismiss();
     action?.onPress();
@@ -59,6 +62,17 @@ export function tellFailure({ message }: { message: string }): void {
 /** Toasts cover the header, except for its Back button. */
 const POSITIONER_STYLE = { left: TARGET + space.xs, right: 0, width: 'auto' } as const;
 
+/** sonner-native's own overlay on iOS is modal, and hides the app from VoiceOver during a toast. */
+const NonModalOverlay = ({ children }: { children: ReactNode }): ReactElement => (
+  <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+    {children}
+  </FullWindowOverlay>
+);
+
 export const ToastHost = (): ReactElement => (
-  <Toaster visibleToasts={1} positionerStyle={POSITIONER_STYLE} />
+  <Toaster
+    visibleToasts={1}
+    positionerStyle={POSITIONER_STYLE}
+    ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+  />
 );

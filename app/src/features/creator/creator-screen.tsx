@@ -12,9 +12,9 @@ import { useOpenInCreator, usePlan, type Plan } from '../../parts/plan';
 import { Countdown } from '../../parts/rounds';
 import { useSaving } from '../../parts/saving';
 import { Screen } from '../../parts/screen';
-import { Button, MenuItem } from '../../ui/button';
-import { CalendarClock, Lock, Pencil, Plus } from '../../ui/icons';
-import { Card, Row } from '../../ui/layout';
+import { Button, IconButton, MenuItem } from '../../ui/button';
+import { CalendarClock, Lock, Pencil, Plus, RotateCcw } from '../../ui/icons';
+import { Card, Row, useTextWidth } from '../../ui/layout';
 import { openMenu } from '../../ui/sheet';
 import { Empty, Notice } from '../../ui/states';
 import { space } from '../../ui/theme';
@@ -26,6 +26,7 @@ import { Problems } from './problems';
 function Actions({ plan, locked }: { plan: Plan; locked: boolean }): ReactElement {
   const navigator = useNavigator();
   const { addDraft, submit } = useSaving();
+  const isNarrow = useTextWidth() < 340;
   const { round, draft, standing } = plan;
   const selection = selectionOn(plan.board);
   const problems = problemsWith(plan, false);
@@ -57,7 +58,11 @@ function Actions({ plan, locked }: { plan: Plan; locked: boolean }): ReactElemen
       <Problems problems={problems} />
       {trades && <Notice tone="caution">{trades.message}</Notice>}
       <Row>
-        <Button label="Reset" onPress={plan.reset} />
+        {isNarrow ? (
+          <IconButton label="Reset" icon={RotateCcw} tone="text" onPress={plan.reset} />
+        ) : (
+          <Button label="Reset" onPress={plan.reset} />
+        )}
         <Button grow label="Save as draft" onPress={save} />
         <Button
           grow

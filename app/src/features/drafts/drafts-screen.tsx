@@ -64,7 +64,8 @@ function RoundDrafts({ round }: { round: Round }): ReactElement {
         <DraggableFlatList
           {...SCROLL_GESTURE}
           data={drafts}
-          refreshControl={refreshControl}
+          // On Android, pull to refresh would intercept a downward drag.
+          refreshControl={Platform.OS === 'android' ? undefined : refreshControl}
           keyExtractor={({ id }) => id}
           containerStyle={{ flex: 1 }}
           renderItem={({ item, drag, isActive }) => (
