@@ -1,10 +1,9 @@
 import { sumBy } from 'es-toolkit';
-import { buildGraph, type GraphNode } from './assignment-graph';
+import type { GraphLoader, GraphNode, GroupList } from './assignment-graph';
 import type { CapacitySet } from './constraints';
 import type { Incumbents } from './incumbents';
 import { evaluateTerm, type Item } from './model';
 import type { Candidate } from './problem';
-import type { Relaxation } from './relaxation';
 import type { Score } from './scoring';
 import { TranspositionTable } from './transposition-table';
 import { TUNING } from './tuning';
@@ -15,6 +14,7 @@ export interface Branch {
   pattern: WeightPattern;
   capacitySet: CapacitySet;
   multipliers: number[];
+  loadGraphs: GraphLoader;
   upperBound: number;
   /** The search of this branch aborts after this many nodes. */
   maxNodeCount: number;
@@ -39,14 +39,12 @@ export class BranchSearch {
   }
 
   /** Adds the feasible lineups to the incumbents. Returns false if aborted at `maxNodeCount`. */
-  enumerateLineups(relaxation: Relaxation): boolean {
-    const { pattern, capacitySet, multipliers, upperBound } = this.branch;
+  enumerateLineups(): boolean {
+    const { pattern, capacitySet, loadGraphs, upperBound } = this.branch;
     if (upperBound < this.getCutoff()) return true;
-    relaxation.setMultipliers(multipliers);
-    const assignments = relaxation.listAssignments(pattern, upperBound - this.getCutoff());
-    const root = buildGraph(assignments, pattern, multipliers.length);
+    const groups = loadGraphs(pattern, upperBound - this.getCutoff());
     const score = { value: -capacitySet.penalty, tieBreakCost: 0 };
-    this.visitNodes(0, root, Infinity, relaxation.getCapacityBound(capacitySet), score);
+    if (groups) this.visitNodes(0, groups, groups.root, Infinity, upperBound, score);
     return this.nodeCount <= this.branch.maxNodeCount;
   }
 
@@ -54,9 +52,10 @@ export class BranchSearch {
     return Math.max(this.threshold, this.incumbents.cutoff);
   }
 
-  /** `prefixBound` is the capacity bound plus the reduced scores of the members before `depth`. */
+  /** `prefixBound` is the branch's bound plus the reduced scores of the members before `depth`. */
   private visitNodes(
     depth: number,
+    groups: GroupList,
     first: GraphNode | null,
     maxItemIndex: number,
     prefixBound: number,
@@ -68,19 +67,21 @@ export class BranchSearch {
       const { item, itemIndex, reducedScore, suffixBound } = node.assignment;
       if (itemIndex > maxItemIndex) break;
       const gap = prefixBound + suffixBound - this.getCutoff();
-      if (gap < 0 || !this.hasCapacity(item, weight)) continue;
+      if (gap < 0) continue;
       this.adjustCapacities(item, weight, -1);
-      if (this.getSlackLoss(node.firstChild) <= gap) {
+      if (this.getSlackLoss(node.firstChild, groups.next) <= gap) {
         this.members[depth] = item.candidate;
         const score = {
           value: prefixScore.value + evaluateTerm(item.value, weight),
           tieBreakCost: prefixScore.tieBreakCost + item.tieBreakCost,
         };
-        if (node.firstChild) {
+        const childGroups = node.firstChild ? groups : groups.next;
+        if (childGroups) {
           const maxChildIndex = this.getMaxChildIndex(depth, node, score);
           this.visitNodes(
             depth + 1,
-            node.firstChild,
+            childGroups,
+            node.firstChild ?? childGroups.root,
             maxChildIndex,
             prefixBound + reducedScore,
             score,
@@ -93,12 +94,6 @@ export class BranchSearch {
     }
   }
 
-  private hasCapacity({ usages }: Item, weight: number): boolean {
-    return usages.every(
-      (usage) => evaluateTerm(usage, weight) <= this.remainingCapacities[usage.resourceIndex]!,
-    );
-  }
-
   private adjustCapacities({ usages }: Item, weight: number, sign: 1 | -1): void {
     for (const usage of usages)
       this.remainingCapacities[usage.resourceIndex]! += sign * evaluateTerm(usage, weight);
@@ -106,15 +101,16 @@ export class BranchSearch {
 
   /**
    * The bound assumes that every capacity is fully used. Returns its minimum overestimate for
-   * the completions that start at `next`, or Infinity if all of them exceed a capacity.
+   * the completions through `next` and `later`, or Infinity if all of them exceed a capacity.
    */
-  private getSlackLoss(next: GraphNode | null): number {
+  private getSlackLoss(next: GraphNode | null, later: GroupList | null): number {
     let loss = 0;
     for (let index = 0; index < this.remainingCapacities.length; index++) {
       const remaining = this.remainingCapacities[index]!;
-      if (next && remaining < next.minUsages[index]!) return Infinity;
-      const minSlack = Math.max(0, remaining - (next ? next.maxUsages[index]! : 0));
-      loss += this.branch.multipliers[index]! * minSlack;
+      const minUsage = (next ? next.minUsages[index]! : 0) + (later ? later.minUsages[index]! : 0);
+      if (remaining < minUsage) return Infinity;
+      const maxUsage = (next ? next.maxUsages[index]! : 0) + (later ? later.maxUsages[index]! : 0);
+      loss += this.branch.multipliers[index]! * Math.max(0, remaining - maxUsage);
     }
     return loss;
   }

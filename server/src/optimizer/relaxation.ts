@@ -8,8 +8,9 @@ export interface Assignment {
   itemIndex: number;
   /** The first forced item after this one, which the next entry must not skip. */
   nextForcedIndex: number;
+  weight: number;
   reducedScore: number;
-  /** The maximum reduced score of this and all later entries, given this assignment. */
+  /** The maximum reduced score of this and the group's later entries, given this assignment. */
   suffixBound: number;
 }
 
@@ -116,31 +117,30 @@ export class Relaxation {
     });
   }
 
-  /** By depth, the assignments that occur in a lineup within `maxGap` of the pattern's bound. */
-  listAssignments(pattern: WeightPattern, maxGap: number): Assignment[][] {
+  /**
+   * For each entry of the group that starts at `firstDepth`, the assignments within `maxGap` of the
+   * group's bound. That bound is subtracted at the first entry, so the best path's scores sum to 0.
+   */
+  listAssignments(pattern: WeightPattern, firstDepth: number, maxGap: number): Assignment[][] {
     const { items } = this.model;
-    let laterGroupsBound = this.solvePattern(pattern);
-    let groupBound = 0;
+    const { start, end } = this.ranges[firstDepth]!;
+    const groupBound = this.solveGroup(pattern, firstDepth);
+    const group = pattern.slice(firstDepth, firstDepth + pattern[firstDepth]!.successorCount + 1);
     /** By item index: the best reduced score of a group prefix that ends with that item. */
-    const prefixScores = items.map(() => -Infinity);
+    const prefixScores = new Array<number>(end).fill(-Infinity);
 
-    return pattern.map(({ weight }, depth) => {
-      const { start, end } = this.ranges[depth]!;
-      const bestAt = this.bestAt[depth]!;
-      const startsGroup = depth === 0 || pattern[depth - 1]!.successorCount === 0;
-      if (startsGroup) {
-        groupBound = this.bestFrom[depth]![start]!;
-        laterGroupsBound -= groupBound;
-      }
+    return group.map(({ weight }, offset) => {
+      const bestAt = this.bestAt[firstDepth + offset]!;
+      const baseline = offset === 0 ? groupBound : 0;
       const assignments: Assignment[] = [];
-      let bestPrefix = startsGroup ? 0 : -Infinity;
+      let bestPrefix = offset === 0 ? 0 : -Infinity;
       for (let itemIndex = start; itemIndex < end; itemIndex++) {
         const item = items[itemIndex]!;
-        const reducedScore = this.getReducedScore(itemIndex, weight);
-        if (bestPrefix + bestAt[itemIndex]! >= groupBound - maxGap) {
+        const reducedScore = this.getReducedScore(itemIndex, weight) - baseline;
+        const suffixBound = bestAt[itemIndex]! - baseline;
+        if (bestPrefix + suffixBound >= -maxGap) {
           const nextForcedIndex = this.getNextForcedIndex(itemIndex);
-          const suffixBound = bestAt[itemIndex]! + laterGroupsBound;
-          assignments.push({ item, itemIndex, nextForcedIndex, reducedScore, suffixBound });
+          assignments.push({ item, itemIndex, nextForcedIndex, weight, reducedScore, suffixBound });
         }
         const previousDepthScore = prefixScores[itemIndex]!;
         prefixScores[itemIndex] = bestPrefix + reducedScore;

@@ -1,3 +1,4 @@
+import { createGraphLoader } from './assignment-graph';
 import { BranchSearch, type Branch } from './branch-search';
 import { isSatisfied } from './constraints';
 import { Incumbents, type ScoredSquad } from './incumbents';
@@ -12,12 +13,13 @@ import { TUNING } from './tuning';
 function createBranches(relaxation: Relaxation, model: Model, maxNodeCount: number): Branch[] {
   const multipliers = optimizeMultipliers(relaxation, model);
   relaxation.setMultipliers(multipliers);
+  const loadGraphs = createGraphLoader(relaxation, multipliers);
   const branches: Branch[] = [];
   for (const capacitySet of model.capacitySets) {
     const capacityBound = relaxation.getCapacityBound(capacitySet);
     for (const pattern of model.patterns) {
       const upperBound = capacityBound + relaxation.getPatternBound(pattern);
-      branches.push({ pattern, capacitySet, multipliers, upperBound, maxNodeCount });
+      branches.push({ pattern, capacitySet, multipliers, loadGraphs, upperBound, maxNodeCount });
     }
   }
   return branches;
@@ -39,11 +41,11 @@ function searchModel(model: Model): ScoredSquad[] {
     threshold = maxBound - Math.max(initialGap, TUNING.gapGrowthFactor * (maxBound - threshold));
     for (const [index, branch] of branches.entries()) {
       if (branch.upperBound < Math.max(threshold, incumbents.cutoff)) break;
-      if (new BranchSearch(branch, threshold, incumbents).enumerateLineups(relaxation)) continue;
+      if (new BranchSearch(branch, threshold, incumbents).enumerateLineups()) continue;
       const submodel = { ...model, patterns: [branch.pattern], capacitySets: [branch.capacitySet] };
       const reoptimized = createBranches(relaxation, submodel, Infinity)[0]!;
       branches[index] = reoptimized;
-      new BranchSearch(reoptimized, threshold, incumbents).enumerateLineups(relaxation);
+      new BranchSearch(reoptimized, threshold, incumbents).enumerateLineups();
     }
   }
   return incumbents.squads;
