@@ -39,6 +39,7 @@ function searchModel(model: Model): ScoredSquad[] {
   while (threshold > incumbents.cutoff) {
     const maxBound = branches.sort((a, b) => b.upperBound - a.upperBound)[0]!.upperBound;
     threshold = maxBound - Math.max(initialGap, TUNING.gapGrowthFactor * (maxBound - threshold));
+    if (maxBound - threshold > TUNING.maxGap * model.maxMagnitude) threshold = -Infinity;
     for (const [index, branch] of branches.entries()) {
       if (branch.upperBound < Math.max(threshold, incumbents.cutoff)) break;
       if (new BranchSearch(branch, threshold, incumbents).enumerateLineups()) continue;
