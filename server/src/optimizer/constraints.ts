@@ -81,15 +81,19 @@ function createDayConstraint({ rules, days }: Problem, candidates: Candidate[]):
   return { resources: [...onDay, ...offDay], capacitySets };
 }
 
+const getGcd = (a: number, b: number): number => (b === 0 ? a : getGcd(b, a % b));
+
 /** The budget, change, trade and game-day constraints that `candidates` could violate. */
 export function createConstraints(problem: Problem, candidates: Candidate[]): Constraint[] {
   const { rules, budget, maxChanges, vacancies, maxBought } = problem;
   const size = squadSize(rules);
   const maxAdded = maxChanges + vacancies;
   const baseTradeCount = candidates.filter(({ added, bought }) => bought && !added).length;
+  // No lineup can spend `budget % priceStep`, which would otherwise loosen every bound.
+  const priceStep = candidates.reduce((divisor, { tenths }) => getGcd(tenths, divisor), 0) || 1;
   const constraints = [
     createUpperBound(
-      budget,
+      budget - (budget % priceStep),
       createResource(({ tenths }) => tenths),
     ),
   ];

@@ -120,6 +120,18 @@ describe('budget', () => {
     expect(selectIds(guards, { fieldedIds: ['a', 'sold'], budget: 198 })).toEqual(['a', 'exact']);
   });
 
+  test.each([
+    [204, ['a', 'b']],
+    [205, ['a', 'better']],
+  ])('with prices in steps of 0.5, a budget of %d tenths selects %j', (budget, expected) => {
+    const guards = {
+      a: { expectedPoints: 40 },
+      b: {},
+      better: { tenths: 105, expectedPoints: 11 },
+    };
+    expect(selectIds(guards, { budget })).toEqual(expected);
+  });
+
   test('an optimal team that is worth more than the cap is returned unchanged', () => {
     const guards = { a: { tenths: 124 }, b: {}, weaker: { tenths: 40, expectedPoints: 9 } };
     expect(selectIds(guards, { fieldedIds: ['a', 'b'], budget: 224 })).toEqual(['a', 'b']);
