@@ -15,11 +15,13 @@ const maximizeObjective = (space: SearchSpace): ScoredSquad[] =>
 
 /** Two stages: maximize points, then maximize the price rise subject to a lower bound on points. */
 function maximizeBudgetGain(problem: Problem, resultCount: number): ScoredSquad[] {
-  const pointsSpace = createSearchSpace({ ...problem, objective: 'points' }, 1);
-  const [pointsOptimum] = maximizeObjective(pointsSpace);
-  if (!pointsOptimum) return [];
-  const minPoints = getMinPoints(pointsOptimum.weightedPoints);
-  return maximizeObjective(requireMinPoints(createSearchSpace(problem, resultCount), minPoints));
+  const pointsSpace = createSearchSpace({ ...problem, objective: 'points' }, resultCount);
+  const pointsSquads = maximizeObjective(pointsSpace);
+  if (!pointsSquads[0]) return [];
+  const minPoints = getMinPoints(pointsSquads[0].weightedPoints);
+  // A search for more squads than are feasible has no cutoff, and so prunes nothing by score.
+  const squadCount = pointsSquads.filter((squad) => squad.weightedPoints >= minPoints).length;
+  return maximizeObjective(requireMinPoints(createSearchSpace(problem, squadCount), minPoints));
 }
 
 /** Solves `problem` exactly, for up to `resultCount` lineups with distinct member sets. */
