@@ -100,6 +100,23 @@ describe('before the last game day', () => {
   });
 });
 
+test('with two days left, a starter who is out is benched before a fit one', () => {
+  const players = {
+    g1: [3, 6.2, 5],
+    g2: [2, 8.4, 6],
+    f1: [2, 8.3, 6],
+    f2: [2, 12, 6, 0],
+    c1: [1, 15, 7],
+    g3: [3, 9.4, 6],
+    g4: [3, 5.5, 5],
+    f3: [2, 7.7, 6],
+    f4: [1, 4, 4],
+    c2: [1, 4, 4],
+  };
+  const team = createTeam(BENCH_RULES, players, ROLES);
+  expect(getAdvice(team, { c1: 40, f4: -3, c2: 2.5 }).selection.benchIds).toContain('f2');
+});
+
 test('there is no change when all ten have played', () => {
   expect(getAdvice(twoDayTeam, { ...DAY_1_SCORES, g1: 0, f3: 40, f4: 30 })).toEqual({
     selection: twoDayTeam.selection,

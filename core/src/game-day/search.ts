@@ -11,6 +11,8 @@ const SHORTLIST = 6;
 const HOPELESS = 1.5;
 /** Among courts of equal value the one with fewer changes wins. It is below any real difference. */
 const COST_OF_A_CHANGE = 1e-5;
+/** Outweighs the changes that bench an absent player now, although a later break could do it too. */
+const COST_OF_AN_ABSENTEE = 10 * COST_OF_A_CHANGE;
 
 export interface Search {
   /** One before each remaining game day. */
@@ -20,6 +22,9 @@ export interface Search {
   /** What the best moves of later breaks add to a court's expected points. */
   laterGain(court: Court): number;
 }
+
+const countAbsentees = (court: Court): number =>
+  onCourt(court).filter(({ absent }) => absent).length;
 
 const varyCaptain = (court: Court): Court[] =>
   court.starters.map((captain) => ({ ...court, captain }));
@@ -103,7 +108,9 @@ export function createSearch(roster: Roster): Search {
     const guess = now.choiceFor(current).bestCourt(expectations.places);
     if (!guess) return undefined;
     const value = (court: Court): number =>
-      roughly(court) - COST_OF_A_CHANGE * countChanges(current, court);
+      roughly(court) -
+      COST_OF_A_CHANGE * countChanges(current, court) -
+      COST_OF_AN_ABSENTEE * countAbsentees(court);
     for (let best = maxBy([guess, ...otherFormations(current)], value) ?? guess; ;) {
       const rivals = [current, ...listNeighbors(roster, best)].filter((rival) =>
         isLegal(roster, current, rival, 0),
