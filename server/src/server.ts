@@ -8,6 +8,7 @@ import { accountHandlers } from './accounts/handlers';
 import { createAuthenticator } from './accounts/sessions';
 import { BODY_LIMIT_KB, errorHandler } from './http/errors';
 import { serveRoutes } from './http/handlers';
+import { acceptEmptyJsonBodies } from './http/json-body';
 import { logOptions } from './http/logging';
 import { describeApi } from './http/openapi';
 import { rateLimiters } from './http/rate-limits';
@@ -36,6 +37,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   app.setErrorHandler(answerError).setNotFoundHandler(() => {
     throw new Refused('not-found', 'There is no such route.');
   });
+  acceptEmptyJsonBodies(app);
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER, 'etag', 'retry-after'],

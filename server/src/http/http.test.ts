@@ -36,6 +36,7 @@ describe('bad input', () => {
     };
     for (const reply of [
       await post('{'),
+      await post(''),
       await post('null'),
       await post('{"__proto__":{"email":"a@example.com"}}'),
       await post(`{"email":${nested}}`),
@@ -47,6 +48,11 @@ describe('bad input', () => {
     }
     expect(await send({ url: '/nowhere' })).toMatchObject(refusal('not-found'));
   });
+});
+
+test('a DELETE may carry a JSON content type and no body', async () => {
+  const options = { as: await server.signIn(), headers: { 'content-type': 'application/json' } };
+  expect((await server.call('deleteAccount', options)).status).toBe(200);
 });
 
 describe('rate limits', () => {
