@@ -125,6 +125,11 @@ test('a signing under a used id gives a warning', async () => {
   expect(text).toContain('Carlo Jansen (a1, ARL) is renamed Arvo Lind.');
 });
 
+test('a change of position gives a warning', async () => {
+  const { text } = await attempt(played, { 'players.csv': csv('playerId,position', 'a1,C') });
+  expect(text).toContain('Carlo Jansen (a1, ARL) changes from guard to center');
+});
+
 test('a player may become his club’s coach under a new id', async () => {
   const { coaches } = await imported(played, {
     'coaches.csv': csv('coachId,name,teamId', 'kNew,Carlo Jansen,ARL'),

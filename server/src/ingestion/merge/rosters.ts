@@ -120,6 +120,18 @@ export function mergeRoster(draft: Draft, sheet: Sheet, isNewSeason: boolean): v
         idLocation,
         `${described(stored)} is renamed ${member.name}. Someone new needs an id of his own.`,
       );
+    if (
+      stored &&
+      isPlayer(stored) &&
+      stored.position &&
+      entry.position &&
+      entry.position !== stored.position
+    )
+      warn(
+        draft.report,
+        placeOf(sheet, entry, 'position'),
+        `${described(stored)} changes from ${stored.position} to ${entry.position} for the whole season. Teams that hold him keep their points, but need a trade to be valid again.`,
+      );
     draft.members.set(member.id, member);
     if (teamId && teamId !== member.teamId)
       transfer(draft, member, teamId, round, placeOf(sheet, entry, 'teamId'));
