@@ -282,6 +282,15 @@ describe('the account', () => {
     expect((await server.call('me', { as: signedIn })).body.analyticsConsent).toBe(true);
   });
 
+  test('keeps unsaved work on the court through a sign-out', async () => {
+    const { session } = phone.runtime;
+    const plan = { roundId: 'round', board: { places: [], captainId: null }, draftId: null };
+    await session.state.getState().workbench.update(() => ({ plan }));
+    await session.signOut();
+    await session.signIn(await server.signIn('free', account.user.email));
+    expect(session.state.getState().workbench.getState().plan).toEqual(plan);
+  });
+
   test('leaves no entry with its id in storage after deletion', async () => {
     const proAccount = await server.signIn('pro');
     const proPhone = await addPhone(proAccount);

@@ -72,6 +72,8 @@ async function syncPhone(phone, faults = []) {
   phone.network.setFault('request-lost');
 }
 
+const getLineupId = ({ edit }) => edit.lineup?.id ?? edit.id;
+
 const STEPS = {
   async edit(phone, step, submittedEdits) {
     try {
@@ -80,7 +82,11 @@ const STEPS = {
       // The local rule check rejects with the message that the screen shows.
       return expect(error).toBeInstanceOf(Refused);
     }
-    submittedEdits.push({ phone, ...phone.getOutboxState().queue.at(-1) });
+    const { queue } = phone.getOutboxState();
+    const queuedKeys = queue.map(({ key }) => key);
+    for (const earlier of submittedEdits.filter(({ key }) => queuedKeys.includes(key)))
+      earlier.isSuperseded ||= getLineupId(earlier) === getLineupId(queue.at(-1));
+    submittedEdits.push({ phone, ...queue.at(-1) });
     await phone.getOutbox().sync();
   },
   sync: (phone, { faults }) => syncPhone(phone, faults),
@@ -100,11 +106,12 @@ const STEPS = {
   },
 };
 
-function getOutcome({ phone, key, edit }) {
+function getOutcome({ phone, key, edit, isSuperseded }) {
   const { queue, refused } = phone.getOutboxState();
   if (queue.some((queued) => queued.key === key)) return 'waiting';
   const refusedEdit = refused.find((other) => other.key === key);
-  if (!refusedEdit) return phone.network.acceptedKeys.has(key) ? 'accepted' : 'lost';
+  if (!refusedEdit && phone.network.acceptedKeys.has(key)) return 'accepted';
+  if (!refusedEdit) return isSuperseded ? 'superseded' : 'lost';
   expect(refusedEdit).toMatchObject({ edit, refusal: { message: expect.stringMatching(/\w/) } });
   return refusedEdit.refusal.code;
 }
@@ -156,7 +163,7 @@ async function runScenario(user, phones, steps) {
   return outcomes;
 }
 
-test('under any faults, each edit is accepted, waiting or visibly refused, and two phones converge', async () => {
+test('under any faults, each lineup’s last edit is accepted, waiting or visibly refused, and two phones converge', async () => {
   const observedOutcomes = new Set();
   const property = fc.asyncProperty(arbitrarySteps, async (steps) => {
     server.clock.set(startTime);
@@ -173,5 +180,6 @@ test('under any faults, each edit is accepted, waiting or visibly refused, and t
     'deadline-passed',
     'draft-limit',
     'overtaken',
+    'superseded',
   ]);
 });

@@ -80,6 +80,23 @@ function createEdit(change: Change, { confirmed, queue }: OutboxState, now: numb
     : { type: 'delete', id: change.delete, updatedAt };
 }
 
+const getLineupId = (edit: Edit): string => (edit.type === 'save' ? edit.lineup.id : edit.id);
+
+/**
+ * Takes `sent` off the head of the queue. Its `refusal` is dropped if a later edit of the same lineup
+ * is queued, since that one holds the lineup's final content.
+ */
+function dequeueEdit(
+  state: OutboxState,
+  sent: QueuedEdit,
+  refusal: Refusal | undefined,
+): Partial<OutboxState> {
+  const queue = state.queue.slice(1);
+  if (!refusal) return { queue, confirmed: applyEdit(state.confirmed, sent.edit) };
+  const isSuperseded = queue.some(({ edit }) => getLineupId(edit) === getLineupId(sent.edit));
+  return isSuperseded ? { queue } : { queue, refused: [...state.refused, { ...sent, refusal }] };
+}
+
 export async function openOutbox({
   storage,
   userId,
@@ -114,12 +131,7 @@ export async function openOutbox({
       const [next] = state.getState().queue;
       if (next) {
         const refusal = await send(next);
-        await state.update(({ confirmed, queue, refused }) => ({
-          queue: queue.slice(1),
-          ...(refusal
-            ? { refused: [...refused, { ...next, refusal }] }
-            : { confirmed: applyEdit(confirmed, next.edit) }),
-        }));
+        await state.update((current) => dequeueEdit(current, next, refusal));
         continue;
       }
       const { lineups } = await call('lineups');

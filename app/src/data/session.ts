@@ -27,7 +27,7 @@ export interface Session {
   signIn(signedIn: SignedIn): Promise<void>;
   /** Stores the result of `fetchUser`. Calls run serially, so no stale response overwrites a newer one. */
   updateUser(fetchUser: () => Promise<User>): Promise<void>;
-  /** Clears the account from the phone, but for edits that the server doesn't have yet. */
+  /** Clears the account from the phone, except unsent edits and unsaved work on a court. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
 }
@@ -43,6 +43,8 @@ interface SessionOptions {
 
 /** Named by its user, so that no interruption can pair one account's edits with another's token. */
 const tokenKey = ({ id }: User): string => `session.${id}`;
+
+const workbenchKey = ({ id }: User): string => storageKey('account', id, 'workbench');
 
 export async function openSession({
   client,
@@ -82,7 +84,7 @@ export async function openSession({
     const [token, outbox, workbench] = await Promise.all([
       secrets.get(tokenKey(user)),
       openOutbox({ storage, userId: user.id, call: callAs(user.id), now, newId }),
-      openStored(storage, storageKey('account', user.id, 'workbench'), EMPTY_WORKBENCH),
+      openStored(storage, workbenchKey(user), EMPTY_WORKBENCH),
     ]);
     return { user, token, outbox, workbench };
   }
@@ -92,7 +94,7 @@ export async function openSession({
   const state = createStore(() => initial);
 
   async function leave(keepUnsent: boolean): Promise<void> {
-    const { user, outbox } = state.getState();
+    const { user, outbox, workbench } = state.getState();
     if (!user || !outbox) return;
     state.setState(guest);
     await device.update(() => ({
@@ -104,7 +106,10 @@ export async function openSession({
     await Promise.all([secrets.remove(tokenKey(user)), outbox.close()]);
     const { queue, refused } = outbox.state.getState();
     if (keepUnsent && queue.length + refused.length > 0) return;
-    await storage.multiRemove(await keysUnder(storage, 'account', user.id));
+    const { plan, records } = workbench.getState();
+    const keepsWorkbench = keepUnsent && (plan !== null || Object.values(records).some(Boolean));
+    const keys = await keysUnder(storage, 'account', user.id);
+    await storage.multiRemove(keys.filter((key) => !keepsWorkbench || key !== workbenchKey(user)));
   }
 
   async function updateUser(fetchUser: () => Promise<User>): Promise<void> {
