@@ -10,6 +10,7 @@ import {
   enterCreditsLeft,
   lockDraft,
   longPressElement,
+  navigateBack,
   openTab,
   pickSquad,
   readCourtNames,
@@ -53,6 +54,20 @@ test('credits typed for a carried-over round leave it carried over', async ({ pa
   await expect(
     page.getByText('Carried over: no draft was locked · 1.5 credits left'),
   ).toBeVisible();
+});
+
+test('typed credits replace an abandoned edit of the same round', async ({
+  page,
+  signInAsManager,
+}) => {
+  await signInAsManager('free');
+  await getButton(page, 'Edit team').click();
+  await enterCreditsLeft(page, '2.5');
+  await navigateBack(page);
+  await enterCreditsLeft(page, '6.6');
+  await expect(page.getByText('6.6 credits left')).toBeVisible();
+  await getButton(page, 'Edit team').click();
+  expect(await readStat(page, 'Credits left')).toBe(6.6);
 });
 
 test.describe('under bench rules', () => {

@@ -1,6 +1,7 @@
 import type { Round } from '@fba/core/api/league';
 import { MAX_NAME_LENGTH, type SavedLineup, type Selection } from '@fba/core/api/lineups';
 import { selectionOf } from '@fba/core/rules/squad';
+import { omit } from 'es-toolkit/object';
 import { isRefusal } from '../data/client';
 import { useLineups } from '../data/lineups';
 import type { Change } from '../data/outbox';
@@ -102,8 +103,14 @@ export function useSaving(): Saving {
         ...(bank !== undefined && { bank }),
       };
       const saved = await submit({ save: { ...team, kind: 'fielded', state: 'saved' } }, settles);
-      if (saved) count('team-recorded');
-      return saved;
+      if (!saved) return false;
+      count('team-recorded');
+      // Unsaved work on this round predates the team that was just saved.
+      await session.state
+        .getState()
+        .workbench.update(({ records }) => ({ records: omit(records, [round.id]) }))
+        .catch(tellFailure);
+      return true;
     },
   };
 }

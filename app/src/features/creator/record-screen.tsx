@@ -1,7 +1,7 @@
 import { selectionOn } from '@fba/core/rules/board';
 import { costOf, creditsLeft } from '@fba/core/rules/lineup';
 import { formatTenths } from '@fba/core/rules/money';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { showTab, type ScreenProps } from '../../navigation/routes';
 import { CreditsLeftStat } from '../../parts/credits-left-stat';
 import { askForCredits, ENTER_CREDITS } from '../../parts/credits-sheet';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { Stat } from '../../ui/figures';
 import { Wallet } from '../../ui/icons';
 import { Card, Row } from '../../ui/layout';
+import { Notice } from '../../ui/states';
 import { tell, tellFailure } from '../../ui/toasts';
 import { Editor, emptyPlaces, problemsWith } from './editor';
 import { Problems } from './problems';
@@ -21,6 +22,7 @@ import { useRecording } from './recording';
 export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): ReactElement {
   const { record } = useSaving();
   const work = useRecording(route.params.roundId);
+  const [isResumed] = useState(work?.hasUnsavedWork);
   if (!work) return <Missing what="round" />;
 
   const { round, standing, board, bank } = work;
@@ -35,7 +37,6 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
   const save = async (): Promise<void> => {
     if (problems[0]) return tellFailure(problems[0]);
     if (!(await record(round, selection, { bank }))) return;
-    work.discard();
     tell(`Round ${round.number} is recorded`);
     showTab(navigation, 'MyTeam');
   };
@@ -58,6 +59,9 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
         </>
       }
     >
+      {isResumed && work.hasUnsavedWork && (
+        <Notice>These are your unsaved changes from earlier. Reset drops them.</Notice>
+      )}
       <Card>
         <Row spread wrap>
           <CreditsLeftStat tenths={left} />

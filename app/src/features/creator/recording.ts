@@ -12,6 +12,7 @@ export interface Recording extends Work {
   /** The credits left, if the manager typed them. */
   bank: number | undefined;
   setBank(bank: number): void;
+  hasUnsavedWork: boolean;
   /** Drops the unsaved work. */
   discard(): void;
 }
@@ -42,6 +43,7 @@ export function useRecording(roundId = ''): Recording | undefined {
     bank,
     setBoard: (board) => set({ board, bank }),
     setBank: (bank) => set({ board, bank }),
+    hasUnsavedWork: unsaved !== undefined,
     discard: () => set(undefined),
   };
 }
