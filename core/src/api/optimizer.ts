@@ -46,8 +46,9 @@ export type OptimizerResult = typeof OptimizerResult.infer;
 
 const OptimizerExtras = type({
   /**
-   * The best result at each `maxChanges` from 1 to the plan's limit, whatever limit the request
-   * asks for. A limit with no valid lineup is left out, as is one above the size of the base.
+   * The best result at each `maxChanges` from 1 (0 if the base has an empty slot) to the plan's
+   * limit, whatever limit the request asks for. A limit with no valid lineup is left out, as is one
+   * above the size of the base.
    */
   byTrades: OptimizerResult.array(),
   /** Up to three squads that come next after the request's own result, the best first. */

@@ -99,7 +99,9 @@ export function startOptimizer(context: Context): Optimizer {
     const run = await prepare(context, user, request);
     const { problem, planLimit, base } = run;
     const { maxChanges } = problem;
-    const limits = range(1, Math.min(planLimit, membersOf(base).length) + 1);
+    // Filling an empty slot is no change, so a limit of 0 can already make a trade.
+    const minLimit = problem.vacancies > 0 ? 0 : 1;
+    const limits = range(minLimit, Math.min(planLimit, membersOf(base).length) + 1);
     // Among lineups that tie in every respect, a longer ranking may put another first.
     const variants = [
       { maxChanges, count: 1 },

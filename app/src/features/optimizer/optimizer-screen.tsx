@@ -2,10 +2,11 @@ import type { Selection } from '@fba/core/api/lineups';
 import type { Objective, OptimizerRequest } from '@fba/core/api/optimizer';
 import { selectionOn } from '@fba/core/rules/board';
 import { readOnlyNotice } from '@fba/core/rules/edits';
-import { expectedPoints } from '@fba/core/rules/outlook';
+import type { Standing } from '@fba/core/rules/lineup';
+import { expectedPoints, type Projections } from '@fba/core/rules/outlook';
 import { optimizerLimits } from '@fba/core/rules/plans';
 import { membersOf, squadSize } from '@fba/core/rules/squad';
-import { tradesAllowed } from '@fba/core/rules/trades';
+import { tradesAllowed, tradesUsed } from '@fba/core/rules/trades';
 import { useMemo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { isFinal, Unreachable } from '../../data/client';
@@ -63,6 +64,18 @@ function Failure({ error, retry }: { error: Error; retry: () => void }): ReactEl
   );
 }
 
+/** A court with only sales counts as the last fielded team. Any other incomplete one has no figure. */
+function getCourtPoints(
+  { rules, previous }: Standing,
+  projections: Projections,
+  court: Selection,
+): number | undefined {
+  if (membersOf(court).length === squadSize(rules))
+    return expectedPoints(rules, projections, court);
+  if (!previous || tradesUsed(previous, court) > 0) return undefined;
+  return expectedPoints(rules, projections, previous);
+}
+
 function Optimizer({ plan }: { plan: Plan }): ReactElement {
   const { count } = useRuntime();
   const navigator = useNavigator();
@@ -99,9 +112,7 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
     [bestResult, alternatives],
   );
   const result = results[chosen] ?? results[0];
-  const isBaseComplete = membersOf(base).length === squadSize(standing.rules);
-  const courtPoints =
-    projections && isBaseComplete ? expectedPoints(standing.rules, projections, base) : undefined;
+  const courtPoints = projections && getCourtPoints(standing, projections, base);
   const baselinePoints = courtPoints ?? result?.baseExpectedPoints ?? 0;
   const applySelection = (selection: Selection): void => {
     count('optimizer-applied');

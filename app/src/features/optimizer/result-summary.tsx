@@ -59,6 +59,7 @@ function formatObjectiveFigure(
   }
   const countPlayers = (day: string): number =>
     lineup.playerIds.filter((id) => projections.get(id)?.gameDay === day).length;
+  if (!round.gameDays.some((day) => countPlayers(day) > 0)) return undefined;
   return dotted(...round.gameDays.map((day) => `${countPlayers(day)} on ${weekday(day)}`));
 }
 
