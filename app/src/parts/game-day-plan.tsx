@@ -24,17 +24,6 @@ function AfterDay({ step: { afterDay, armband, swaps } }: { step: Step }): React
   return (
     <Column gap="sm">
       <Text kind="label" tone="quiet">{`After ${weekday(afterDay)}’s games`}</Text>
-      {armband && (
-        <AdviceRow
-          icon={Crown}
-          note={formatCondition(
-            armband.captainId ? name(armband.captainId) : 'your captain',
-            armband.under,
-          )}
-        >
-          Move the armband to <Text kind="strong">{name(armband.toId)}</Text>
-        </AdviceRow>
-      )}
       {swaps.map(({ outIds, anyone, under, inId }, index) => {
         const outNames = outIds.map(name).join(', ');
         const rank = index === 0 ? 'the lowest' : 'the next lowest';
@@ -49,6 +38,17 @@ function AfterDay({ step: { afterDay, armband, swaps } }: { step: Step }): React
           </AdviceRow>
         );
       })}
+      {armband && (
+        <AdviceRow
+          icon={Crown}
+          note={formatCondition(
+            armband.captainId ? name(armband.captainId) : 'your captain',
+            armband.under,
+          )}
+        >
+          Move the armband to <Text kind="strong">{name(armband.toId)}</Text>
+        </AdviceRow>
+      )}
     </Column>
   );
 }

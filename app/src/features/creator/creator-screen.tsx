@@ -110,7 +110,11 @@ export function CreatorScreen(): ReactElement {
         <Empty
           icon={CalendarClock}
           title="No round is open"
-          message="The last deadline has passed. You can plan again when new fixtures are in."
+          message={
+            season.league.sample
+              ? 'You can plan as soon as the real season has loaded.'
+              : 'The last deadline has passed. You can plan again when new fixtures are in.'
+          }
         />
       </Screen>
     );

@@ -3,6 +3,8 @@ import { MAX_NAME_LENGTH, type SavedLineup } from '@fba/core/api/lineups';
 import { brokenRules, brokenTradeLimit } from '@fba/core/rules/lineup';
 import { useState, type ReactElement } from 'react';
 import { useLineups } from '../../data/lineups';
+import { EMPTY_OUTBOX, shownLineups } from '../../data/outbox';
+import { useRuntime } from '../../data/runtime-context';
 import { useSeason } from '../../data/season';
 import { useOpenInCreator } from '../../parts/plan';
 import { useSaving } from '../../parts/saving';
@@ -62,6 +64,7 @@ interface DraftActions {
 /** After its round's deadline a draft can only be looked at, and copied to the open round. */
 export function useDraftActions(round: Round, draft: SavedLineup): DraftActions {
   const { open, hasStarted } = useSeason();
+  const { session } = useRuntime();
   const lineups = useLineups();
   const { submit, addDraft } = useSaving();
   const openInCreator = useOpenInCreator();
@@ -103,9 +106,17 @@ export function useDraftActions(round: Round, draft: SavedLineup): DraftActions 
     );
   };
 
+  const restore = (): Promise<boolean> => {
+    // Reads the outbox, since `drafts` is as it was when this draft's card unmounted.
+    const { outbox } = session.state.getState();
+    const isOtherLocked = shownLineups(outbox?.state.getState() ?? EMPTY_OUTBOX).some(
+      ({ roundId, state }) => roundId === round.id && state === 'locked',
+    );
+    return save(isOtherLocked ? { state: 'saved' } : {});
+  };
   const remove = async (): Promise<void> => {
     if (await submit({ delete: draft.id }))
-      tell(`Deleted “${draft.name}”`, { label: 'Undo', onPress: () => save({}) });
+      tell(`Deleted “${draft.name}”`, { label: 'Undo', onPress: restore });
   };
 
   const at = drafts.findIndex(({ id }) => id === draft.id);

@@ -45,7 +45,7 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactElement {
           <Stat label="Last 5" value={figure(perGame(log.slice(-5), 'FP'))} />
         </Row>
       </Card>
-      <FormCard log={log} />
+      <FormCard memberId={id} />
       <CoachAnalyticsCard coachId={id} />
       <PriceCard member={coach} />
       <GameLog log={log} />

@@ -89,7 +89,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
         </Notice>
       )}
       <ProjectionCard member={player} />
-      <FormCard log={log} />
+      <FormCard memberId={id} />
       <Deferred>
         <PriceCard member={player} />
         <Averages log={log} />

@@ -22,6 +22,7 @@ export function TradeInButton({ memberId }: { memberId: string }): ReactElement 
   const { board, standing, setBoard } = plan;
   const listing = standing.market.get(memberId);
   if (!listing?.buyable || board.places.some(({ id }) => id === memberId)) return null;
+  if (season.rules.slots[listing.slot] === 0) return null;
 
   const openSlotMenu = (): void => {
     const items = board.places.flatMap(({ slot, id }, index) => {

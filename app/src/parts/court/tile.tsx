@@ -34,8 +34,8 @@ const useStyles = themedStyles((theme) => ({
   badgeText: { fontSize: 10 },
   topLeft: { top: -4, left: -13 },
   topRight: { top: -4, right: -11 },
-  bottomLeft: { bottom: -4, left: -14 },
-  bottomRight: { bottom: -5, right: -16 },
+  bottomLeft: { bottom: -4, left: -11 },
+  bottomRight: { bottom: -5, right: -11 },
 }));
 
 function Badge({
