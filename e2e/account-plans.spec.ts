@@ -76,6 +76,24 @@ test('Restore purchases brings back the store account’s subscription', async (
   await expectInsightsUnlocked(page);
 });
 
+test('another account’s subscription in the same store account is left unchanged', async ({
+  page,
+  world,
+}) => {
+  const { stores } = world.standIns;
+  const owner = await world.signIn();
+  const buyer = await page.evaluate(() => localStorage.getItem('store-buyer'));
+  await stores.buy({
+    store: 'app-store',
+    buyer,
+    productId: 'ultra_weekly',
+    accountId: owner.user.id,
+  });
+  await getTrialButton(page).click();
+  await expect(getNotice(page, 'belongs to another account')).toBeVisible();
+  expect(stores.subscriptions).toMatchObject([{ renewsAs: 'ultra_weekly' }]);
+});
+
 test('offline, the tier holds until it expires', async ({ page, network }) => {
   await getTrialButton(page).click();
   await openTab(page, 'Settings');

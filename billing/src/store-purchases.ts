@@ -46,6 +46,11 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
     return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
   }
 
+  async function listOwned(): Promise<StorePurchase[]> {
+    await iap.initConnection();
+    return paidOf(await iap.getAvailablePurchases());
+  }
+
   return {
     async getOfferings() {
       await iap.initConnection();
@@ -83,10 +88,12 @@ export function storePurchases(androidPackage: string): PurchaseProvider {
       return outcome;
     },
 
+    listOwned,
+
     async restore() {
       await iap.initConnection();
       await iap.restorePurchases();
-      return paidOf(await iap.getAvailablePurchases());
+      return listOwned();
     },
 
     async undelivered() {

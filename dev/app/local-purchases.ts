@@ -37,6 +37,8 @@ export function localPurchases(standInsUrl: string, store: Store = 'app-store'):
 
   const owned = (): Promise<(Receipt & { finished: boolean })[]> => ask('owned');
 
+  const listOwned = async (): Promise<StorePurchase[]> => (await owned()).map(finishable);
+
   const undelivered = async (): Promise<StorePurchase[]> =>
     (await owned()).filter(({ finished }) => !finished).map(finishable);
 
@@ -56,7 +58,8 @@ export function localPurchases(standInsUrl: string, store: Store = 'app-store'):
       if (outcome.status !== 'purchased') return outcome;
       return { ...outcome, purchase: finishable(outcome.purchase) };
     },
-    restore: async () => (await owned()).map(finishable),
+    listOwned,
+    restore: listOwned,
     undelivered,
     onPurchase(listener) {
       listeners.add(listener);

@@ -42,7 +42,9 @@ export interface PurchaseProvider {
   getOfferings(): Promise<Offering[]>;
   /** Subscribes or changes plan. An upgrade starts at once, any other change at renewal. */
   purchase(order: Order): Promise<PurchaseOutcome>;
-  /** The store account's running subscriptions. It may ask for a password, so call it on a tap. */
+  /** The store account's running subscriptions, as this phone knows them. */
+  listOwned(): Promise<StorePurchase[]>;
+  /** `listOwned` after a sync with the store. It may ask for a password, so call it on a tap. */
   restore(): Promise<StorePurchase[]>;
   /** Paid for and not yet finished. The store keeps these across restarts, and asks nothing. */
   undelivered(): Promise<StorePurchase[]>;

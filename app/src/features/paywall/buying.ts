@@ -1,7 +1,7 @@
 import { PRODUCTS, type ProductId, type SubscriptionStatus } from '@fba/core/api/subscriptions';
 import { TIER_NAMES } from '@fba/core/rules/plans';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { isFinal } from '../../data/client';
+import { isFinal, isRefusal } from '../../data/client';
 import { deliverPurchase } from '../../data/delivery';
 import { useRuntime } from '../../data/runtime-context';
 import { deliverRestoredPurchases } from './restore';
@@ -26,7 +26,17 @@ function welcome({ user, plan }: SubscriptionStatus, bought?: ProductId): Ending
 export function useBuying(): UseMutationResult<Ending, Error, ProductId | 'restore'> {
   const { session, queries, services } = useRuntime();
 
+  /** A purchase would change the store account's running subscription, whoever's it is. */
+  async function rejectForeignSubscription(): Promise<void> {
+    for (const purchase of await services.purchases.listOwned()) {
+      await deliverPurchase(session, queries, purchase).catch((error: unknown) => {
+        if (isRefusal(error, 'purchase-taken')) throw error;
+      });
+    }
+  }
+
   async function buy(productId: ProductId): Promise<Ending> {
+    await rejectForeignSubscription();
     const { user, trialEligible, billedBy } = await session.call('subscription');
     const outcome = await services.purchases.purchase({
       productId,
