@@ -32,7 +32,7 @@ const OptimizerResult = type({
   resultLineup: Selection,
   expectedPoints: 'number',
   round: 'number',
-  /** The base with any sold members back in its empty slots, in the roles that the objective would give it. */
+  /** The base, with sold members back in its empty slots, in its best roles for the objective. */
   baseExpectedPoints: 'number',
   /** In credits, as is `projectedBudget`, the sum of the lineup's price estimates. */
   creditsLeft: 'number',

@@ -2,14 +2,10 @@ import type { Selection } from '@fba/core/api/lineups';
 import type { Objective, OptimizerRequest } from '@fba/core/api/optimizer';
 import { selectionOn } from '@fba/core/rules/board';
 import { readOnlyNotice } from '@fba/core/rules/edits';
-import type { Standing } from '@fba/core/rules/lineup';
-import { expectedPoints, type Projections } from '@fba/core/rules/outlook';
 import { optimizerLimits } from '@fba/core/rules/plans';
-import { membersOf, squadSize } from '@fba/core/rules/squad';
-import { tradesAllowed, tradesUsed } from '@fba/core/rules/trades';
+import { tradesAllowed } from '@fba/core/rules/trades';
 import { useMemo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { isFinal, Unreachable } from '../../data/client';
 import { useProjections } from '../../data/forecasts';
 import { useOnline, useRuntime, useTier } from '../../data/runtime-context';
 import { useSeason } from '../../data/season';
@@ -23,11 +19,13 @@ import { Screen } from '../../parts/screen';
 import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
 import { Deferred } from '../../ui/deferred';
-import { Lock, Sparkles, WifiOff } from '../../ui/icons';
+import { Lock, Sparkles } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
-import { Empty, Notice, Skeleton } from '../../ui/states';
+import { Notice, Skeleton } from '../../ui/states';
 import { Controls } from './controls';
+import { getCourtPoints } from './court-points';
 import { Alternatives, TradeLadder } from './extras';
+import { Failure, NeedsConnection } from './failure';
 import { ResultSummary } from './result-summary';
 import { useOptimizerRun } from './runs';
 import { TradeList } from './trade-list';
@@ -38,43 +36,6 @@ const OBJECTIVES: Record<Objective, string> = {
   turnBalance: 'Turn balance',
   budgetGain: 'Budget gain',
 };
-
-function NeedsConnection(): ReactElement {
-  const { refresh } = useRuntime();
-  return (
-    <Empty
-      icon={WifiOff}
-      title="The Optimizer needs a connection"
-      message="You’re offline. You can still trade by hand and save drafts: they sync later."
-      action={{ label: 'Try again', onPress: refresh }}
-    />
-  );
-}
-
-function Failure({ error, retry }: { error: Error; retry: () => void }): ReactElement {
-  if (error instanceof Unreachable) return <NeedsConnection />;
-  const final = isFinal(error) && error.code !== 'projections-pending';
-  return (
-    <Notice
-      tone={final ? 'bad' : 'caution'}
-      action={final ? undefined : { label: 'Retry', onPress: retry }}
-    >
-      {error.message}
-    </Notice>
-  );
-}
-
-/** A court with only sales counts as the last fielded team. Any other incomplete one has no figure. */
-function getCourtPoints(
-  { rules, previous }: Standing,
-  projections: Projections,
-  court: Selection,
-): number | undefined {
-  if (membersOf(court).length === squadSize(rules))
-    return expectedPoints(rules, projections, court);
-  if (!previous || tradesUsed(previous, court) > 0) return undefined;
-  return expectedPoints(rules, projections, previous);
-}
 
 function Optimizer({ plan }: { plan: Plan }): ReactElement {
   const { count } = useRuntime();
