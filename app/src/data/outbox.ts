@@ -1,6 +1,12 @@
 import type { Lineup, SavedLineup } from '@fba/core/api/lineups';
 import { Refused, type Refusal } from '@fba/core/api/refusals';
-import { applyEdit, refuseEdit, type Edit, type EditContext } from '@fba/core/rules/edits';
+import {
+  applyEdit,
+  getEditTarget,
+  refuseEdit,
+  type Edit,
+  type EditContext,
+} from '@fba/core/rules/edits';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { isFinal, isRefusal, type Call } from './client';
 import { openStored, storageKey, type Storage, type Stored } from './stored';
@@ -72,15 +78,13 @@ const savedOf = (lineups: Lineup[]): SavedLineup[] =>
 
 /** `updatedAt` is at least that of every confirmed lineup and queued edit, even if `now` is wrong. */
 function createEdit(change: Change, { confirmed, queue }: OutboxState, now: number): Edit {
-  const queuedWrites = queue.map(({ edit }) => (edit.type === 'save' ? edit.lineup : edit));
+  const queuedWrites = queue.map(({ edit }) => getEditTarget(edit));
   const timestamps = [...confirmed, ...queuedWrites].map((write) => Date.parse(write.updatedAt));
   const updatedAt = new Date(Math.max(now, ...timestamps)).toISOString();
   return 'save' in change
     ? { type: 'save', lineup: { ...change.save, updatedAt } }
     : { type: 'delete', id: change.delete, updatedAt };
 }
-
-const getLineupId = (edit: Edit): string => (edit.type === 'save' ? edit.lineup.id : edit.id);
 
 /**
  * Takes `sent` off the head of the queue. Its `refusal` is dropped if a later edit of the same lineup
@@ -93,7 +97,8 @@ function dequeueEdit(
 ): Partial<OutboxState> {
   const queue = state.queue.slice(1);
   if (!refusal) return { queue, confirmed: applyEdit(state.confirmed, sent.edit) };
-  const isSuperseded = queue.some(({ edit }) => getLineupId(edit) === getLineupId(sent.edit));
+  const { id } = getEditTarget(sent.edit);
+  const isSuperseded = queue.some(({ edit }) => getEditTarget(edit).id === id);
   return isSuperseded ? { queue } : { queue, refused: [...state.refused, { ...sent, refusal }] };
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { figure } from './format';
+import { figure, isVisibleChange } from './format';
 import { Info, type Icon } from './icons';
 import { Column, Row } from './layout';
 import { explain } from './sheet';
@@ -36,7 +36,7 @@ export function Pill({
 
 /** A rise or fall, told by its arrow as well as its colour. Nothing where it rounds to zero. */
 export function Change({ by }: { by: number }): ReactElement | null {
-  if (Math.abs(by) < 0.05) return null;
+  if (!isVisibleChange(by)) return null;
   return (
     <Text kind="label" numeric tone={by > 0 ? 'good' : 'bad'}>
       {`${by > 0 ? '▲' : '▼'}${figure(Math.abs(by))}`}

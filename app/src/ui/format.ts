@@ -15,7 +15,11 @@ export function figure(value: number | null | undefined, decimals = 1): string {
 export const exact = (points: number | null | undefined): string =>
   figure(points, Math.round((points ?? 0) * 100) % 10 === 0 ? 1 : 2);
 
-export const signed = (value: number): string => (value >= 0.05 ? '+' : '') + figure(value);
+/** Whether `value` is displayed as anything but 0.0. */
+export const isVisibleChange = (value: number): boolean => Math.abs(value) >= 0.05;
+
+export const signed = (value: number): string =>
+  (value > 0 && isVisibleChange(value) ? '+' : '') + figure(value);
 
 export const percent = (share: number): string => `${Math.round(share * 100)}%`;
 

@@ -13,6 +13,10 @@ import { getStanding } from './timeline';
 export type Edit =
   { type: 'save'; lineup: SavedLineup } | { type: 'delete'; id: string; updatedAt: string };
 
+/** The id of the lineup that `edit` writes, and the time of that write. */
+export const getEditTarget = (edit: Edit): Pick<SavedLineup, 'id' | 'updatedAt'> =>
+  edit.type === 'save' ? edit.lineup : edit;
+
 export interface EditContext {
   almanac: Almanac;
   /** The manager's saved lineups of this season. */

@@ -2,7 +2,7 @@ import type { User } from '@fba/core/api/accounts';
 import type { SavedLineup } from '@fba/core/api/lineups';
 import { Refused } from '@fba/core/api/refusals';
 import type { Almanac } from '@fba/core/rules/almanac';
-import { applyEdit, refuseEdit, type Edit } from '@fba/core/rules/edits';
+import { applyEdit, getEditTarget, refuseEdit, type Edit } from '@fba/core/rules/edits';
 import { toTenths } from '@fba/core/rules/money';
 import { sql } from 'kysely';
 import type { Database } from '../db/connection';
@@ -93,7 +93,7 @@ async function deleteLineup(
  */
 export function storeEdit(db: Database, request: EditRequest): Promise<SavedLineup[]> {
   const { user, almanac, now, edit } = request;
-  const { id, updatedAt } = edit.type === 'save' ? edit.lineup : edit;
+  const { id, updatedAt } = getEditTarget(edit);
   return db.transaction().execute(async (trx) => {
     const { isRepeat } = await beginEdit(trx, request);
     const lineups = await loadSavedLineups(trx, user.id, almanac.league.season.id);

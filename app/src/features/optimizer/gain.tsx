@@ -1,9 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { signed } from '../../ui/format';
+import { isVisibleChange, signed } from '../../ui/format';
 import { Text } from '../../ui/text';
-
-/** Whether `points` is displayed as anything but 0.0. */
-export const isVisibleGain = (points: number): boolean => Math.abs(points) >= 0.05;
 
 interface Props {
   points: number;
@@ -14,7 +11,7 @@ interface Props {
 export function Gain({ points, kind = 'heading', children }: Props): ReactElement {
   const signTone = points > 0 ? 'good' : 'bad';
   return (
-    <Text kind={kind} numeric tone={isVisibleGain(points) ? signTone : 'quiet'}>
+    <Text kind={kind} numeric tone={isVisibleChange(points) ? signTone : 'quiet'}>
       {signed(points)}
       {children}
     </Text>

@@ -130,6 +130,7 @@ function Optimizer({ plan }: { plan: Plan }): ReactElement {
             objective={request.objective}
             isAlternative={result !== bestResult}
             round={round}
+            market={market}
             projections={projections}
           />
           <TradeList result={result} baselinePoints={baselinePoints} market={market} />

@@ -6,7 +6,6 @@ import { costOf } from '@fba/core/rules/lineup';
 import { toCredits } from '@fba/core/rules/money';
 import { reliability, type Projections } from '@fba/core/rules/outlook';
 import type { ReactElement } from 'react';
-import { useSeason } from '../../data/season';
 import { dotted } from '../../parts/words';
 import { Stat } from '../../ui/figures';
 import { figure, signed, weekday } from '../../ui/format';
@@ -28,6 +27,7 @@ interface Props {
   objective: Objective;
   isAlternative: boolean;
   round: Round;
+  market: Market;
   projections: Projections | undefined;
 }
 
@@ -47,10 +47,13 @@ function formatHeadline({
 }
 
 /** The figure that an objective other than points aims at. */
-function formatObjectiveFigure(
-  { result, objective, round, projections }: Props,
-  market: Market,
-): string | undefined {
+function formatObjectiveFigure({
+  result,
+  objective,
+  round,
+  market,
+  projections,
+}: Props): string | undefined {
   const lineup = result.resultLineup;
   if (objective === 'points' || !projections) return undefined;
   if (objective === 'consistency') return `Reliability ${reliability(projections, lineup)} of 100`;
@@ -65,8 +68,7 @@ function formatObjectiveFigure(
 
 export function ResultSummary(props: Props): ReactElement {
   const { expectedPoints, projectedBudget, creditsLeft } = props.result;
-  const market = useSeason().almanac.market(props.round.number);
-  const objectiveFigure = formatObjectiveFigure(props, market);
+  const objectiveFigure = formatObjectiveFigure(props);
   return (
     <Card aria-label="Result" style={{ gap: 0 }}>
       <Text kind="note">{formatHeadline(props)}</Text>

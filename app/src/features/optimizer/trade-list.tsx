@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useSeason } from '../../data/season';
 import { TradeRow } from '../../parts/trade-row';
 import { nameOf } from '../../parts/words';
+import { isVisibleChange } from '../../ui/format';
 import { Crown } from '../../ui/icons';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { Gain, isVisibleGain } from './gain';
+import { Gain } from './gain';
 
 interface Props {
   result: OptimizerResult;
@@ -43,13 +44,13 @@ export function TradeList({ result, baselinePoints, market }: Props): ReactEleme
           <Text tone="quiet">
             Captain <Text kind="strong">{nameOf(season, result.resultLineup.captainId)}</Text>
           </Text>
-          {isVisibleGain(roleGain) && (
+          {isVisibleChange(roleGain) && (
             <Text kind="note">
               {`Choosing the captain${season.rules.bench ? ' and bench' : ''} anew, before any trade.`}
             </Text>
           )}
         </Column>
-        {isVisibleGain(roleGain) && <Gain points={roleGain} />}
+        {isVisibleChange(roleGain) && <Gain points={roleGain} />}
       </Row>
     </Card>
   );
